@@ -1,0 +1,27 @@
+import { create } from 'zustand';
+
+/** A short message for the user, shown as a toast. */
+export interface Notice {
+  readonly kind: 'success' | 'warning' | 'deletion';
+  readonly title: string;
+  readonly detail?: string;
+  /** Offers to undo the latest edit. */
+  readonly isUndoable?: boolean;
+}
+
+interface NoticeState {
+  /** Notices wait here until the screen shows them, so none raised during start-up is lost. */
+  readonly pendingNotices: readonly Notice[];
+}
+
+export const useNoticeStore = create<NoticeState>(() => ({ pendingNotices: [] }));
+
+export function postNotice(notice: Notice): void {
+  useNoticeStore.setState((state) => ({ pendingNotices: [...state.pendingNotices, notice] }));
+}
+
+export function takePendingNotices(): readonly Notice[] {
+  const { pendingNotices } = useNoticeStore.getState();
+  if (pendingNotices.length > 0) useNoticeStore.setState({ pendingNotices: [] });
+  return pendingNotices;
+}
