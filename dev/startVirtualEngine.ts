@@ -1,0 +1,57 @@
+
+import type { PitchTable } from '@/core/pitch/pitchTable';
+import type { RandomSource } from '@/core/random';
+import type { Geometry } from '@/core/scene';
+import type { Settings } from '@/core/settings';
+import { selectIsConnected, useOutputStore } from '@/midi/outputStore';
+import { type Engine, startEngine } from '@/playback/startEngine';
+import { usePreferencesStore } from '@/stores/preferencesStore';
+import { applySceneChanges } from '@/stores/sceneStore';
+import seedrandom from 'seedrandom';
+
+import { DESK_SYNTH, FakeMidiOutput } from './FakeMidiOutput';
+import { resetStores } from './resetStores';
+import { VirtualClock } from './VirtualClock';
+
+export interface VirtualEngineOptions {
+  readonly geometry?: Partial<Geometry>;
+  readonly pitch?: PitchTable;
+  readonly settings?: Partial<Settings>;
+  readonly random?: RandomSource;
+}
+
+export interface VirtualEngine extends Engine {
+  readonly clock: VirtualClock;
+  readonly midiOutput: FakeMidiOutput;
+}
+
+function waitUntilConnected(): Promise<void> {
+  return new Promise((resolve) => {
+    const unsubscribe = useOutputStore.subscribe((state) => {
+      if (!selectIsConnected(state)) return;
+      unsubscribe();
+      resolve();
+    });
+  });
+}
+
+/**
+ * Loads a scene into the real stores and starts the real engine, stopped, at time 0 of a virtual
+ * clock and connected to a fake output. The stores are global: dispose one engine before the next.
+ */
+export async function startVirtualEngine({
+  geometry,
+  pitch,
+  settings,
+  random = seedrandom.alea('isochron'),
+}: VirtualEngineOptions = {}): Promise<VirtualEngine> {
+  resetStores();
+  applySceneChanges({ ...geometry, ...(pitch && { pitch }) });
+  usePreferencesStore.setState({ ...settings, midiOutputId: DESK_SYNTH.id });
+
+  const clock = new VirtualClock();
+  const midiOutput = new FakeMidiOutput();
+  const engine = startEngine({ midiOutput, clock, random });
+  await waitUntilConnected();
+  return { ...engine, clock, midiOutput };
+}
