@@ -1,4 +1,3 @@
-
 import type { PitchTable } from '@/core/pitch/pitchTable';
 import type { RandomSource } from '@/core/random';
 import type { Geometry } from '@/core/scene';
@@ -7,7 +6,7 @@ import { selectIsConnected, useOutputStore } from '@/midi/outputStore';
 import { type Engine, startEngine } from '@/playback/startEngine';
 import { usePreferencesStore } from '@/stores/preferencesStore';
 import { applySceneChanges } from '@/stores/sceneStore';
-import seedrandom from 'seedrandom';
+import { alea } from 'seedrandom';
 
 import { DESK_SYNTH, FakeMidiOutput } from './FakeMidiOutput';
 import { resetStores } from './resetStores';
@@ -43,7 +42,7 @@ export async function startVirtualEngine({
   geometry,
   pitch,
   settings,
-  random = seedrandom.alea('isochron'),
+  random = alea('isochron'),
 }: VirtualEngineOptions = {}): Promise<VirtualEngine> {
   resetStores();
   applySceneChanges({ ...geometry, ...(pitch && { pitch }) });

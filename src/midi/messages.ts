@@ -9,7 +9,7 @@ export const STATUS = {
   clockStop: 0xfc,
 } as const;
 
-const MOD_WHEEL_CONTROLLER = 1;
+export const MOD_WHEEL_CONTROLLER = 1;
 
 export interface TimedMessage {
   readonly bytes: MidiBytes;
