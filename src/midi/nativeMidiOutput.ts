@@ -1,12 +1,12 @@
 import { Platform } from 'react-native';
 
-import { midiOutputModule } from '../../modules/midi-output';
 import type {
   BluetoothScanPairing,
   MidiOutput,
   MidiOutputEvents,
   Subscription,
 } from './MidiOutput';
+import { midiOutputModule } from '../../modules/midi-output';
 
 const CLOCK_SAMPLE_COUNT = 5;
 
