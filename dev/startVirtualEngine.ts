@@ -3,6 +3,7 @@ import type { RandomSource } from '@/core/random';
 import type { Geometry } from '@/core/scene';
 import type { Settings } from '@/core/settings';
 import { selectIsConnected, useOutputStore } from '@/midi/outputStore';
+import type { Clock } from '@/playback/Clock';
 import { type Engine, startEngine } from '@/playback/startEngine';
 import { usePreferencesStore } from '@/stores/preferencesStore';
 import { applySceneChanges } from '@/stores/sceneStore';
@@ -19,10 +20,12 @@ export interface VirtualEngineOptions {
   readonly random?: RandomSource;
 }
 
-export interface VirtualEngine extends Engine {
-  readonly clock: VirtualClock;
+interface ConnectedEngine<EngineClock extends Clock> extends Engine {
+  readonly clock: EngineClock;
   readonly midiOutput: FakeMidiOutput;
 }
+
+export type VirtualEngine = ConnectedEngine<VirtualClock>;
 
 function waitUntilConnected(): Promise<void> {
   return new Promise((resolve) => {
@@ -35,22 +38,24 @@ function waitUntilConnected(): Promise<void> {
 }
 
 /**
- * Loads a scene into the real stores and starts the real engine, stopped, at time 0 of a virtual
- * clock and connected to a fake output. The stores are global: dispose one engine before the next.
+ * Loads a scene into the real stores and starts the real engine, stopped and connected to a fake
+ * output. The stores are global: dispose one engine before the next.
  */
-export async function startVirtualEngine({
-  geometry,
-  pitch,
-  settings,
-  random = alea('isochron'),
-}: VirtualEngineOptions = {}): Promise<VirtualEngine> {
+export async function startConnectedEngine<EngineClock extends Clock>(
+  clock: EngineClock,
+  { geometry, pitch, settings, random = alea('isochron') }: VirtualEngineOptions
+): Promise<ConnectedEngine<EngineClock>> {
   resetStores();
   applySceneChanges({ ...geometry, ...(pitch && { pitch }) });
   usePreferencesStore.setState({ ...settings, midiOutputId: DESK_SYNTH.id });
 
-  const clock = new VirtualClock();
   const midiOutput = new FakeMidiOutput();
   const engine = startEngine({ midiOutput, clock, random });
   await waitUntilConnected();
   return { ...engine, clock, midiOutput };
+}
+
+/** Calls `startConnectedEngine` with a virtual clock at time 0. */
+export function startVirtualEngine(options: VirtualEngineOptions = {}): Promise<VirtualEngine> {
+  return startConnectedEngine(new VirtualClock(), options);
 }
