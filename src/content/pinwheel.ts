@@ -20,7 +20,7 @@ const BASS_FRAME = { origin: ORIGIN, layer: 'B' } as const;
 const FIGURE_RINGS: readonly Ring[] = [
   { radius: 0.115, bearingDeg: 254.1, types: ['III', 'IV', 'V', 'IV'] },
   { radius: 0.2165, bearingDeg: 280.5, types: ['V', 'VI', 'III', 'VII'] },
-  { radius: 0.336, bearingDeg: 291.6, types: ['IV', 'VI', 'IV', 'VII'] },
+  { radius: 0.3355, bearingDeg: 291.5, types: ['IV', 'VI', 'IV', 'VII'] },
 ];
 
 export const PINWHEEL_EXAMPLE: Example = {

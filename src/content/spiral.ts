@@ -13,7 +13,7 @@ import {
 
 const LAST_NOTE_BEARING_DEG = 130;
 const RESTART_BEARING_DEG = 144;
-/** The spiral is logarithmic, so the spacing of the notes along it is proportional to the rhythm. */
+/** The spiral is logarithmic, so the arc between two notes is proportional to their time gap. */
 const DEGREES_PER_DOUBLED_RADIUS = 160;
 
 /** The last note is as far out as the T, so it sounds on the downbeat of the next bar. */
