@@ -16,6 +16,12 @@ export function computeDistance(first: Point, second: Point): number {
   return Math.sqrt(deltaX * deltaX + deltaY * deltaY);
 }
 
+/** Returns the cross product of the vectors from the center to `first` and to `second`. */
+export function computeCrossProduct(first: Point, second: Point): number {
+  const { x: centerX, y: centerY } = PLANE_CENTER;
+  return (first.x - centerX) * (second.y - centerY) - (first.y - centerY) * (second.x - centerX);
+}
+
 /** Rotates `point` about the center; a positive `angleDeg` is clockwise on screen. */
 export function rotatePoint(point: Point, angleDeg: number): Point {
   'worklet';

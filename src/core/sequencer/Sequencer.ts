@@ -9,10 +9,16 @@ import type { Settings } from '@/core/settings';
 import { findDragCrossings } from './dragCrossings';
 import { createSequencerEvents, type SequencerEvents } from './events';
 import { HitResolver } from './HitResolver';
-import { HitSearch } from './HitSearch';
 import { LayerRotation } from './LayerRotation';
+import { findSegment } from './segments';
 import { computeBaseWaveSpeed, computeBeatsPerMs, findSyncedTimeMs } from './tempo';
-import { type DragPoints, groupTriggers, type TriggerGroup } from './triggerGroups';
+import {
+  type DragPoints,
+  groupDraggedTriggers,
+  groupLayerTriggers,
+  haveSameIds,
+  type TriggerGroup,
+} from './triggerGroups';
 import { Wave } from './Wave';
 
 export interface SequencerInput extends Geometry {
@@ -30,7 +36,8 @@ export class Sequencer {
 
   private readonly rotations = mapLayers((layer) => new LayerRotation(layer));
   private waves: Wave[] = [];
-  private triggerGroups: TriggerGroup[];
+  private layerGroups: TriggerGroup[];
+  private draggedGroups: TriggerGroup[];
   private baseWaveSpeed = 0;
   private resolver: HitResolver;
   private events = createSequencerEvents();
@@ -40,7 +47,8 @@ export class Sequencer {
     private readonly random: RandomSource
   ) {
     this.resolver = new HitResolver(input.pitch, input.settings, random);
-    this.triggerGroups = groupTriggers(input.triggers, input.dragPoints);
+    this.layerGroups = groupLayerTriggers(input.triggers, input.dragPoints);
+    this.draggedGroups = groupDraggedTriggers(input.triggers, input.dragPoints);
     this.applyMotion();
   }
 
@@ -53,23 +61,18 @@ export class Sequencer {
     this.input = input;
     this.resolver = new HitResolver(input.pitch, input.settings, this.random);
     this.applyMotion();
-    if (input.triggers === previous.triggers && input.dragPoints === previous.dragPoints) return;
-
-    this.triggerGroups = groupTriggers(input.triggers, input.dragPoints);
-    const dragged = this.triggerGroups.find((group) => group.layer === null);
-    if (!dragged) return;
-    const hits = findDragCrossings(this.waves, dragged.entries, previous.dragPoints, this.timeMs);
-    this.applyTransitions(this.resolver.resolveHits(hits, this.events));
+    this.applyTriggers(previous);
   }
 
   /** Advances to `windowEndMs`, inclusive, and returns the events since the previous call. */
   advanceTo(windowEndMs: number): SequencerEvents {
-    const { waves, triggerGroups, rotations } = this;
+    const { waves, rotations } = this;
     const { ignoreT } = this.input.settings;
-    const search = new HitSearch({ waves, triggerGroups, rotations, ignoreT, windowEndMs });
+    const triggerGroups = [...this.layerGroups, ...this.draggedGroups];
+    const search = { waves, triggerGroups, rotations, ignoreT, windowEndMs };
     for (;;) {
       const nextTransitionMs = Math.min(...waves.map((wave) => this.getTransitionTimeMs(wave)));
-      const { hits, transitionMs } = search.findSegment(this.timeMs, nextTransitionMs);
+      const { hits, transitionMs } = findSegment(search, this.timeMs, nextTransitionMs);
       const restartingWaves = this.resolver.resolveHits(hits, this.events);
       if (transitionMs === null) break;
       this.timeMs = transitionMs;
@@ -138,6 +141,20 @@ export class Sequencer {
       for (const wave of this.waves) wave.setBaseSpeed(this.timeMs, baseWaveSpeed);
       this.emitAllKeyframes();
     }
+  }
+
+  /** Applies the input's triggers, and hits those that were dragged across a ring. */
+  private applyTriggers(previous: SequencerInput): void {
+    const { triggers, dragPoints } = this.input;
+    if (triggers === previous.triggers && dragPoints === previous.dragPoints) return;
+
+    if (triggers !== previous.triggers || !haveSameIds(dragPoints, previous.dragPoints)) {
+      this.layerGroups = groupLayerTriggers(triggers, dragPoints);
+    }
+    this.draggedGroups = groupDraggedTriggers(triggers, dragPoints);
+    const entries = this.draggedGroups.flatMap((group) => group.entries);
+    const hits = findDragCrossings(this.waves, entries, previous.dragPoints, this.timeMs);
+    if (hits.length > 0) this.applyTransitions(this.resolver.resolveHits(hits, this.events));
   }
 
   /** Returns the time at which `wave` next starts or arrives at its reach. */

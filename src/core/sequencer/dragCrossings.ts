@@ -1,7 +1,7 @@
 import { computeDistance } from '@/core/geometry/plane';
 import { getValueAt } from '@/core/linearMotion';
 
-import type { Hit } from './hits';
+import { type Hit, sortHitsByInstant } from './hits';
 import type { DragPoints, TriggerEntry } from './triggerGroups';
 import type { Wave } from './Wave';
 
@@ -30,5 +30,6 @@ export function findDragCrossings(
       }
     }
   });
+  sortHitsByInstant(hits, timeMs);
   return hits;
 }
