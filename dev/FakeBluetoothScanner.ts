@@ -7,11 +7,13 @@ import type {
 
 import { createMidiError } from './midiError';
 
-/** Stands in for Android's Bluetooth scan. */
+/** Stands in for the Bluetooth radio and the peripherals near it. */
 export class FakeBluetoothScanner implements BluetoothScanPairing {
   readonly kind = 'scan';
   /** What the next scan finds. */
-  peripherals: readonly BluetoothPeripheral[] = [];
+  peripherals: readonly BluetoothPeripheral[] = [
+    { address: '00:11:22:33:44:55', name: 'Drum pad' },
+  ];
   scanErrorCode: MidiErrorCode | null = null;
   isConnectFailing = false;
   isScanning = false;

@@ -44,6 +44,7 @@ export class FakeMidiOutput implements MidiOutput {
   readonly networkSession: NetworkSession | null;
   outputs: readonly OutputInfo[];
   selectedOutputId: string | null = null;
+  hasOpenedPermissionSettings = false;
 
   listErrorCode: MidiErrorCode | null = null;
   openErrorCode: MidiErrorCode | null = null;
@@ -68,7 +69,11 @@ export class FakeMidiOutput implements MidiOutput {
     };
     this.bluetoothPairing = {
       kind: 'sheet',
-      presentSheet: async () => this.connectOutput(POCKET_KEYS),
+      // The user of the system's sheet pairs every peripheral that it finds.
+      presentSheet: () =>
+        this.bluetoothScanner.startScan(({ address, name }) =>
+          this.connectOutput({ id: address, name, transport: 'bluetooth' })
+        ),
     };
   }
 
@@ -104,6 +109,14 @@ export class FakeMidiOutput implements MidiOutput {
     return { remove: () => this.listeners[eventName].delete(listener) };
   }
 
+  async openPermissionSettings(): Promise<void> {
+    this.hasOpenedPermissionSettings = true;
+  }
+
+  emitOutputsChanged(): void {
+    for (const listener of this.listeners.outputsChanged) listener();
+  }
+
   hasOutput(id: string): boolean {
     return this.outputs.some((output) => output.id === id);
   }
@@ -111,7 +124,7 @@ export class FakeMidiOutput implements MidiOutput {
   connectOutput(output: OutputInfo): void {
     if (this.hasOutput(output.id)) return;
     this.outputs = [...this.outputs, output];
-    for (const listener of this.listeners.outputsChanged) listener();
+    this.emitOutputsChanged();
   }
 
   disconnectOutput(id: string): void {
@@ -119,6 +132,6 @@ export class FakeMidiOutput implements MidiOutput {
     this.outputs = this.outputs.filter((output) => output.id !== id);
     if (this.selectedOutputId === id) this.selectedOutputId = null;
     for (const listener of this.listeners.disconnected) listener({ id });
-    for (const listener of this.listeners.outputsChanged) listener();
+    this.emitOutputsChanged();
   }
 }

@@ -77,6 +77,8 @@ export interface MidiOutput {
     eventName: Name,
     listener: MidiOutputEvents[Name]
   ): Subscription;
+  /** Opens the app's page in the system settings, where a denied permission can be granted. */
+  openPermissionSettings(): Promise<void>;
   /** Null where the platform has no network session (Android). */
   readonly networkSession: NetworkSession | null;
   readonly bluetoothPairing: BluetoothSheetPairing | BluetoothScanPairing;

@@ -1,4 +1,4 @@
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 import type {
   BluetoothScanPairing,
@@ -71,6 +71,7 @@ export function createNativeMidiOutput(): MidiOutput {
       midiOutputModule.allNotesOff(channel, timestampMs + clockOffsetMs),
     addListener: (eventName, listener) =>
       midiOutputModule.addListener<keyof MidiOutputEvents>(eventName, listener),
+    openPermissionSettings: () => Linking.openSettings(),
     networkSession: isIos
       ? { setEnabled: (isEnabled) => midiOutputModule.setNetworkSessionEnabled(isEnabled) }
       : null,
