@@ -25,3 +25,9 @@ export function takePendingNotices(): readonly Notice[] {
   if (pendingNotices.length > 0) useNoticeStore.setState({ pendingNotices: [] });
   return pendingNotices;
 }
+
+export function removeNotice(notice: Notice): void {
+  useNoticeStore.setState((state) => ({
+    pendingNotices: state.pendingNotices.filter((other) => other !== notice),
+  }));
+}

@@ -15,6 +15,10 @@ export function setRoot(root: number, options?: EditOptions): void {
   updatePitchTable({ root: clampToRange(root, PITCH_RANGE) }, options);
 }
 
+export function transposeRoot(semitones: number, options?: EditOptions): void {
+  setRoot(useSceneStore.getState().pitch.root + semitones, options);
+}
+
 /** Toggles the column worth `columnValue` (1, 2 or 4) in the row of type `typeIndex` (0-6). */
 export function toggleIntervalColumn(
   typeIndex: number,

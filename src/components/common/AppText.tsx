@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Text, type TextProps } from 'react-native';
+
+import { MAX_FONT_SCALE, palette, textStyles } from '@/theme/tokens';
+
+export type TextVariant = keyof typeof textStyles;
+
+interface AppTextProps extends TextProps {
+  variant: TextVariant;
+  color?: string;
+  isCentered?: boolean;
+}
+
+export function AppText({
+  variant,
+  color = palette.text,
+  isCentered = false,
+  style,
+  ...textProps
+}: AppTextProps): ReactElement {
+  return (
+    <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[styles.text, styles[variant], isCentered && styles.centered, { color }, style]}
+      {...textProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  ...textStyles,
+  text: { userSelect: 'none' },
+  centered: { textAlign: 'center' },
+});
