@@ -1,0 +1,76 @@
+import { Canvas, createPicture, Picture, useFont } from '@shopify/react-native-skia';
+import { memo, type ReactElement, useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+import { useDerivedValue, useReducedMotion } from 'react-native-reanimated';
+
+import { usePlaybackAnimation } from '@/hooks/usePlaybackAnimation';
+import { useStoreSharedValue } from '@/hooks/useStoreSharedValue';
+import { getDisplayedAnglesDeg } from '@/playback/keyframes';
+import { useEditorStore } from '@/stores/editorStore';
+import { useSceneStore } from '@/stores/sceneStore';
+import { useTouchStore } from '@/stores/touchStore';
+import { fontAssets } from '@/theme/fontAssets';
+import { fontFamilies, textStyles } from '@/theme/tokens';
+
+import { drawFrame } from './drawing/drawFrame';
+import { createDrawingResources } from './drawing/drawingResources';
+import { TRIGGER_RADII } from './planeMetrics';
+
+interface TimeplaneCanvasProps {
+  size: number;
+  variant: keyof typeof TRIGGER_RADII;
+  /** A hidden canvas draws nothing but stays mounted, because its GPU surface is slow to create. */
+  isVisible: boolean;
+  hasHandles?: boolean;
+}
+
+/** Draws the scene on the UI thread. Neither playback nor an edit renders this component. */
+export const TimeplaneCanvas = memo(function TimeplaneCanvas({
+  size,
+  variant,
+  isVisible,
+  hasHandles = false,
+}: TimeplaneCanvasProps): ReactElement {
+  const { timeMs, tracks, flashes } = usePlaybackAnimation();
+  const triggers = useStoreSharedValue(useSceneStore, 'triggers');
+  const playheads = useStoreSharedValue(useSceneStore, 'playheads');
+  const dragPoints = useStoreSharedValue(useTouchStore, 'dragPoints');
+  const longPresses = useStoreSharedValue(useTouchStore, 'longPresses');
+  const selectedId = useStoreSharedValue(useEditorStore, 'selectedId');
+  const isMotionReduced = useReducedMotion();
+
+  const fontAsset = variant === 'miniature' ? null : fontAssets[fontFamilies.bold];
+  const font = useFont(fontAsset, textStyles.section.fontSize);
+  const resources = useMemo(
+    () => createDrawingResources(TRIGGER_RADII[variant], font),
+    [variant, font]
+  );
+  const emptyPicture = useMemo(() => createPicture(() => undefined), []);
+
+  const picture = useDerivedValue(() => {
+    if (!isVisible) return emptyPicture;
+    drawFrame({
+      canvas: resources.recorder.beginRecording({ x: 0, y: 0, width: size, height: size }),
+      resources,
+      size,
+      timeMs: timeMs.get(),
+      triggers: triggers.get(),
+      playheads: playheads.get(),
+      tracks: tracks.get(),
+      anglesDeg: getDisplayedAnglesDeg(tracks.get(), timeMs.get()),
+      flashes: flashes.get(),
+      dragPoints: dragPoints.get(),
+      longPresses: longPresses.get(),
+      selectedId: selectedId.get(),
+      hasHandles,
+      isMotionReduced,
+    });
+    return resources.recorder.finishRecordingAsPicture();
+  });
+
+  return (
+    <Canvas colorSpace="srgb" style={StyleSheet.absoluteFill}>
+      <Picture picture={picture} />
+    </Canvas>
+  );
+});
