@@ -1,0 +1,15 @@
+import { App } from '@/App';
+import type { ReactElement } from 'react';
+
+
+import { MidiMonitor } from './monitor/MidiMonitor';
+import { keyValueStore, midiOutput } from './previewAdapters';
+
+export function Preview(): ReactElement {
+  return (
+    <>
+      <App midiOutput={midiOutput} keyValueStore={keyValueStore} />
+      <MidiMonitor />
+    </>
+  );
+}
