@@ -5,6 +5,7 @@ import { NoteQuantizer } from '@/core/sequencer/NoteQuantizer';
 import { Sequencer } from '@/core/sequencer/Sequencer';
 import type { ConnectedPort } from '@/midi/ConnectedPort';
 import { STATUS } from '@/midi/messages';
+import { useLayerStore } from '@/stores/layerStore';
 
 import type { Clock } from './Clock';
 import type { DisplayTimeline } from './DisplayTimeline';
@@ -40,6 +41,7 @@ export class PlaybackRun {
   private readonly midiClock = new MidiClockGenerator();
   /** The `Clock` time of beat 0. */
   private originMs: number;
+  private isLayerDragged = useLayerStore.getState().isDragged;
 
   constructor(private readonly dependencies: RunDependencies) {
     this.sequencer = new Sequencer(readSequencerInput(), dependencies.random);
@@ -84,12 +86,20 @@ export class PlaybackRun {
   private applyEdits(): void {
     const input = readSequencerInput();
     this.sequencer.applyInput(input);
+    this.restoreKeyframesAfterLayerDrag();
     this.quantizer.setIntervalBeats(input.settings.quantizeBeats);
     if (input.settings.sendClock && this.dependencies.port.isOpen()) {
       this.midiClock.enable(this.sequencer.beatMotion, this.sequencer.timeMs);
     } else {
       this.stopMidiClock();
     }
+  }
+
+  /** A drag halts its layer on screen, even one that begins and ends between two ticks. */
+  private restoreKeyframesAfterLayerDrag(): void {
+    const { isDragged } = useLayerStore.getState();
+    if (isDragged !== this.isLayerDragged) this.sequencer.emitAllKeyframes();
+    this.isLayerDragged = isDragged;
   }
 
   private skipBacklog(): void {
@@ -125,8 +135,9 @@ export class PlaybackRun {
 
   private addTimelineEvents({ controlHits, layerKeyframes, waveKeyframes }: SequencerEvents): void {
     const { timeline } = this.dependencies;
-    for (const hit of controlHits)
+    for (const hit of controlHits) {
       timeline.addFlash(hit, this.toTimestampMs(hit.timeMs), 'control');
+    }
     for (const keyframe of layerKeyframes) timeline.addLayerKeyframe(this.toClockTime(keyframe));
     timeline.addWaveKeyframes(waveKeyframes.map((keyframe) => this.toClockTime(keyframe)));
   }
