@@ -1,4 +1,8 @@
-import { startVirtualEngine, type VirtualEngineOptions } from '../startVirtualEngine';
+import {
+  startVirtualEngine,
+  type VirtualEngine,
+  type VirtualEngineOptions,
+} from '../startVirtualEngine';
 
 export interface Scenario extends Omit<VirtualEngineOptions, 'random'> {
   readonly durationMs: number;
@@ -21,19 +25,29 @@ function validateTiming({ durationMs, tickIntervalsMs }: Scenario): void {
   }
 }
 
+/** Advances the clock by `durationMs` and ticks by cycling through `tickIntervalsMs`. */
+export function runTicks(
+  { clock, scheduler }: VirtualEngine,
+  tickIntervalsMs: readonly number[],
+  durationMs: number
+): void {
+  const endMs = clock.getTimeMs() + durationMs;
+  for (let tickIndex = 0; clock.getTimeMs() < endMs; tickIndex++) {
+    const intervalMs = tickIntervalsMs[tickIndex % tickIntervalsMs.length];
+    clock.jumpTo(Math.min(clock.getTimeMs() + intervalMs, endMs));
+    scheduler.runTick();
+  }
+}
+
 /** Runs `scenario` from time 0 and returns `[timestampMs, ...bytes]` for each message sent. */
 export async function simulateScenario(scenario: Scenario): Promise<number[][]> {
   validateTiming(scenario);
   const { geometry, pitch, settings, durationMs, tickIntervalsMs } = scenario;
   const engine = await startVirtualEngine({ geometry, pitch, settings });
-  const { clock, scheduler, midiOutput } = engine;
+  const { scheduler, midiOutput } = engine;
 
   scheduler.startPlayback();
-  for (let tickIndex = 0; clock.getTimeMs() < durationMs; tickIndex++) {
-    const intervalMs = tickIntervalsMs[tickIndex % tickIntervalsMs.length];
-    clock.jumpTo(Math.min(clock.getTimeMs() + intervalMs, durationMs));
-    scheduler.runTick();
-  }
+  runTicks(engine, tickIntervalsMs, durationMs);
   scheduler.stopPlayback();
   engine.dispose();
 
