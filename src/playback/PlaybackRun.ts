@@ -111,11 +111,11 @@ export class PlaybackRun {
     warnings.reportOverload();
   }
 
-  private playWindow(windowEndMs: number): void {
+  private playWindow(latestEndMs: number): void {
     const { clock, sender, timeline, warnings } = this.dependencies;
     const earliestStartMs = clock.getTimeMs() - MAX_NOTE_DELAY_MS;
-    const events = this.sequencer.advanceTo(windowEndMs);
-    const { beatMotion } = this.sequencer;
+    const events = this.sequencer.advanceTo(latestEndMs);
+    const { beatMotion, timeMs: windowEndMs } = this.sequencer;
 
     const timedNotes: TimedNote[] = [];
     for (const note of this.quantizer.quantizeNotes(events.notes, beatMotion, windowEndMs)) {

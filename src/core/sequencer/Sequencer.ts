@@ -21,6 +21,9 @@ import {
 } from './triggerGroups';
 import { Wave } from './Wave';
 
+/** Bounds the work of one window: triggers stacked inside a T can make 330 hits a millisecond. */
+const WINDOW_HIT_BUDGET = 500;
+
 export interface SequencerInput extends Geometry {
   readonly pitch: PitchTable;
   readonly settings: Settings;
@@ -64,21 +67,25 @@ export class Sequencer {
     this.applyTriggers(previous);
   }
 
-  /** Advances to `windowEndMs`, inclusive, and returns the events since the previous call. */
+  /**
+   * Advances toward `windowEndMs`, inclusive, and returns the events since the previous call. A
+   * window that has used its hit budget ends at the next transition, so read `timeMs` afterward.
+   */
   advanceTo(windowEndMs: number): SequencerEvents {
     const { waves, rotations } = this;
     const { ignoreT } = this.input.settings;
     const triggerGroups = [...this.layerGroups, ...this.draggedGroups];
     const search = { waves, triggerGroups, rotations, ignoreT, windowEndMs };
-    for (;;) {
+    let hitCount = 0;
+    while (hitCount < WINDOW_HIT_BUDGET) {
       const nextTransitionMs = Math.min(...waves.map((wave) => this.getTransitionTimeMs(wave)));
       const { hits, transitionMs } = findSegment(search, this.timeMs, nextTransitionMs);
       const restartingWaves = this.resolver.resolveHits(hits, this.events);
+      hitCount += hits.length;
+      this.timeMs = transitionMs ?? windowEndMs;
       if (transitionMs === null) break;
-      this.timeMs = transitionMs;
       this.applyTransitions(restartingWaves);
     }
-    this.timeMs = windowEndMs;
 
     const { events } = this;
     this.events = createSequencerEvents();

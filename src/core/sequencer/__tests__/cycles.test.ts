@@ -91,6 +91,16 @@ describe('a T trigger', () => {
   });
 });
 
+test('a window with too many hits ends at a restart, and no hit is lost', () => {
+  const { notes, windowEndTimesMs } = sequenceScene(30, {
+    triggers: [...Array(255).fill({ x: 0.5 }), { type: 'T', x: 0.53 }],
+    playheads: Array(16).fill({}),
+    settings: { bpm: 300, rate: 4 },
+  });
+  expect(windowEndTimesMs).toEqual([expect.closeTo(12), expect.closeTo(24), 30]);
+  expect(notes).toHaveLength(12_240);
+});
+
 describe('at one instant', () => {
   test.each([20, 7])('a note as far away as a T sounds, with %d ms windows', (windowMs) => {
     const { notes } = sequenceScene(1100, { triggers: [{ type: 'T' }, { x: 0.375 }], windowMs });

@@ -31,11 +31,13 @@ export function sequenceScene(
   };
   const sequencer = new Sequencer(input, random);
   const events = createSequencerEvents();
+  const windowEndTimesMs = [];
   while (sequencer.timeMs < durationMs) {
     const windowEvents = sequencer.advanceTo(Math.min(sequencer.timeMs + windowMs, durationMs));
     for (const name of Object.keys(events)) events[name].push(...windowEvents[name]);
+    windowEndTimesMs.push(sequencer.timeMs);
   }
-  return { ...events, sequencer };
+  return { ...events, sequencer, windowEndTimesMs };
 }
 
 /** Rounds to 0.001 ms. */
