@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { deletePlayhead, deleteTrigger } from '@/stores/edits/deletionEdits';
 import { loadScene } from '@/stores/edits/loadScene';

@@ -1,6 +1,6 @@
 import { setImmediate as flushPromises } from 'node:timers/promises';
 
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { Sequencer } from '@/core/sequencer/Sequencer';
 import { MOD_WHEEL_CONTROLLER, STATUS } from '@/midi/messages';
