@@ -24,17 +24,17 @@ beforeAll(async () => {
 const IGNORED_MESSAGE = /^SafeAreaView has been deprecated/;
 
 const consoleMessages = [];
+for (const method of ['warn', 'error']) {
+  jest
+    .spyOn(console, method)
+    .mockImplementation((...args) => consoleMessages.push(format(...args)));
+}
 
 beforeEach(() => {
   jest.clearAllMocks();
-  for (const method of ['warn', 'error']) {
-    jest
-      .spyOn(console, method)
-      .mockImplementation((...args) => consoleMessages.push(format(...args)));
-  }
 });
 
-// React only logs an update outside `act` and an error that the crash screen has caught.
+// A logged warning or error fails its test, because React reports caught render errors in that way.
 afterEach(() => {
   expect(consoleMessages.splice(0).filter((message) => !IGNORED_MESSAGE.test(message))).toEqual([]);
 });

@@ -1,4 +1,5 @@
-import { requireNativeModule } from 'expo';
+import * as Haptics from 'expo-haptics';
+import * as KeepAwake from 'expo-keep-awake';
 import { AppState, DeviceEventEmitter, Dimensions, Platform } from 'react-native';
 
 import { runAction } from './fakeTime';
@@ -7,9 +8,9 @@ export const TABLET = { width: 1180, height: 820 };
 export const PORTRAIT_TABLET = { width: 820, height: 1180 };
 export const PHONE = { width: 844, height: 390 };
 
-// jest-expo's mocks of the native modules.
-export const hapticsModule = requireNativeModule('ExpoHaptics');
-export const keepAwakeModule = requireNativeModule('ExpoKeepAwake');
+export const hapticImpactSpy = jest.spyOn(Haptics, 'impactAsync');
+export const activateKeepAwakeSpy = jest.spyOn(KeepAwake, 'activateKeepAwakeAsync');
+export const deactivateKeepAwakeSpy = jest.spyOn(KeepAwake, 'deactivateKeepAwake');
 
 /** Defines the tests under the preset of `platform` only. */
 export function describeOnPlatform(platform, title, defineTests) {

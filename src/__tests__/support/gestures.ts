@@ -3,6 +3,7 @@ import { DeviceEventEmitter, Dimensions, StyleSheet } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
+import { DIAL_SIZE } from '@/components/Spin/DialFace';
 import { computeScreenLayout } from '@/theme/screenLayout';
 
 import { advanceClock, runAction } from './fakeTime';
@@ -63,12 +64,11 @@ export async function dragOnPlane(startPoint, ...points) {
   await pointer.release();
 }
 
-/** Begins a pan and returns its pointer. Coordinates are fractions of the control's size. */
-async function beginPan(testId, label, x, y) {
-  const { width = 0, height } = StyleSheet.flatten(screen.getByLabelText(label).props.style);
+/** Begins a pan and returns its pointer. Coordinates are fractions of `size`. */
+async function beginPan(testId, size, x, y) {
   let point = { x, y };
   const emitPan = (states) =>
-    emitGestureEvent(testId, { x: point.x * width, y: point.y * height, ...states });
+    emitGestureEvent(testId, { x: point.x * size, y: point.y * size, ...states });
   await emitPan({ oldState: State.UNDETERMINED, state: State.BEGAN });
   await emitPan({ oldState: State.BEGAN, state: State.ACTIVE });
   return {
@@ -81,11 +81,13 @@ async function beginPan(testId, label, x, y) {
 }
 
 export function touchDial(layer, x, y) {
-  return beginPan(`dial-${layer}`, `Layer ${layer} angle`, x, y);
+  return beginPan(`dial-${layer}`, DIAL_SIZE, x, y);
 }
 
 /** `level` is 0 at the bottom of the slider's card and 1 at its top. */
 export async function touchModSlider(channel, level) {
-  const pointer = await beginPan(`mod-${channel}`, `Mod wheel, channel ${channel}`, 0, 1 - level);
+  const card = screen.getByLabelText(`Mod wheel, channel ${channel}`);
+  const { height } = StyleSheet.flatten(card.props.style);
+  const pointer = await beginPan(`mod-${channel}`, height, 0, 1 - level);
   return { ...pointer, moveTo: (newLevel) => pointer.moveTo(0, 1 - newLevel) };
 }
