@@ -5,7 +5,7 @@ import { setBpm } from '@/stores/preferencesStore';
 
 import { appendFlashes, computeFlashLevel } from '../flashes';
 import { findDueKeyframe } from '../keyframes';
-import { loadStoppedScene, playSceneUntil } from './engineHarness';
+import { loadStoppedScene, playSceneUntil, runNextTickAt } from './engineHarness';
 
 /** Restarts every 1,414.214 ms. */
 const LOOP = { id: 'loop', looping: true, reachOpts: [0.25] };
@@ -37,6 +37,12 @@ describe('a drawn wave', () => {
     setBpm(240);
     expect(sampleDrawnWave(engine, 480).radius).toBeCloseTo(0.12, 6);
     expect(sampleDrawnWave(engine, 520).radius).toBeCloseTo(0.135, 6);
+  });
+
+  test('resumes from its radius after playback has fallen behind', async () => {
+    const engine = await playSceneUntil(320, { playheads: [LOOP] });
+    runNextTickAt(engine, 10_000);
+    expect(sampleDrawnWave(engine, 10_000).radius).toBeCloseTo(0.1, 6);
   });
 
   test('is waiting between its reach and the next bar', async () => {

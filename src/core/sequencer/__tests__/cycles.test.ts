@@ -107,6 +107,13 @@ describe('at one instant', () => {
     expect(getTimesMs(notes)).toEqual([500, 1000]);
   });
 
+  test('a T restarts the wave when a window ends between it and a note', () => {
+    const { notes } = sequenceScene(1100, {
+      triggers: [{ x: 0.6249999 }, { x: 0.6250001, type: 'T' }],
+    });
+    expect(getTimesMs(notes)).toEqual([500, 1000]);
+  });
+
   test('hits fire in playhead order and then in trigger order', () => {
     const { notes } = sequenceScene(600, {
       triggers: [{ layer: 'B' }, { type: 'II' }, { x: 0.375, type: 'III' }],
