@@ -3,7 +3,7 @@ const expoConfig = require('eslint-config-expo/flat');
 const globals = require('globals');
 const typescriptEslint = require('typescript-eslint');
 
-const TEST_FILES = ['**/__tests__/**', 'e2e/**', 'playwright.config.ts'];
+const TEST_FILES = ['**/__tests__/**', 'e2e/**', 'bench/browser/**', 'playwright.config.ts'];
 
 // A directory of src/ may import from its own layer and from the layers before it.
 const LAYERS = [

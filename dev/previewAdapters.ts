@@ -4,9 +4,8 @@ import sqliteStore from 'expo-sqlite/kv-store';
 
 import { DESK_SYNTH, FakeMidiOutput, POCKET_KEYS } from './FakeMidiOutput';
 
-/** `?platform=android` in the preview's URL gives the MIDI features of Android. */
-export const platform =
-  new URLSearchParams(location.search).get('platform') === 'android' ? 'android' : 'ios';
+/** `#android` in the preview's URL gives the MIDI features of Android. */
+export const platform = location.hash === '#android' ? 'android' : 'ios';
 
 export const midiOutput = new FakeMidiOutput({ outputs: [DESK_SYNTH, POCKET_KEYS], platform });
 

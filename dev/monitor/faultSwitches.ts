@@ -60,7 +60,10 @@ export const FAULT_SWITCHES: readonly FaultSwitch[] = [
   {
     label: 'Android',
     isOn: () => platform === 'android',
-    setOn: (isOn) => location.assign(isOn ? '?platform=android' : '?'),
+    setOn: (isOn) => {
+      location.hash = isOn ? 'android' : 'ios';
+      location.reload();
+    },
   },
   // The mode table has no such entry, so the next render throws.
   { label: 'Crash', isOn: () => false, setOn: () => setMode('invalid' as Mode) },
