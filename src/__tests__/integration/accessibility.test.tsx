@@ -12,6 +12,7 @@ import {
   pressControl,
   pressControls,
 } from '../support/controls';
+import { advanceToNextToast } from '../support/fakeTime';
 import { tapPlane } from '../support/gestures';
 import { ONE_NOTE_SCENE } from '../support/playback';
 import { renderApp, renderScene } from '../support/renderApp';
@@ -102,5 +103,14 @@ describe('a screen reader', () => {
     await adjustWithScreenReader('Layer A angle', 'increment');
 
     expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([['15°']]);
+  });
+
+  test('announces a toast', async () => {
+    await renderScene(ONE_NOTE_SCENE);
+
+    await pressControls('EDIT', 'Clear all');
+    await advanceToNextToast();
+
+    expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([['Plane cleared']]);
   });
 });

@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 
+import { getSentNoteOns } from '../../../dev/recordedNotes';
 import { pressControl, pressControls } from '../support/controls';
 import { PHONE, setAppState, setWindowSize } from '../support/device';
 import { tapPlane } from '../support/gestures';
-import { ONE_NOTE_SCENE } from '../support/playback';
+import { ONE_NOTE_SCENE, runPlayback } from '../support/playback';
 import { relaunchApp, renderApp, renderScene } from '../support/renderApp';
 import { getPlaneContents } from '../support/timeplane';
 
@@ -60,6 +61,19 @@ describe('hints', () => {
 });
 
 describe('examples', () => {
+  test.each(['Spiral', 'Canon', 'Pinwheel', 'Orbits'])(
+    '%s loads from the empty plane and plays',
+    async (name) => {
+      const { midiOutput } = await renderScene();
+
+      await pressControls('Start from an example', name);
+      await runPlayback(1500);
+
+      expect(screen.getByRole('alert', { name: `“${name}” loaded` })).toBeOnTheScreen();
+      expect(getSentNoteOns(midiOutput)[0]).toMatchObject({ channel: 1 });
+    }
+  );
+
   test('an example chosen in EDIT replaces the scene until Undo', async () => {
     await renderScene(ONE_NOTE_SCENE);
 

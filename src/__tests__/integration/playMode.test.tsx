@@ -212,4 +212,15 @@ describe('a finished one-shot', () => {
     expect(getPlayheads()).toMatchObject([{ looping: true }]);
     expect(screen.queryByLabelText('Clear finished')).not.toBeOnTheScreen();
   });
+
+  test('survives Clear finished after it was changed to a loop while stopped', async () => {
+    await openPlayMode({ ...scene, playheads: [createPlayhead(), createPlayhead({ x: 0.2 })] });
+    await runPlayback(800);
+    await pressControls('Stop', 'EDIT');
+    await tapPlane(0.2, 0.5);
+
+    await pressControls('Loop', 'PLAY', 'Clear finished');
+
+    expect(getPlayheads()).toMatchObject([{ x: 0.2, looping: true }]);
+  });
 });

@@ -1,8 +1,14 @@
 import { screen, within } from '@testing-library/react-native';
 
 import { pressControl, pressControls, savePreset } from '../support/controls';
-import { ONE_NOTE_SCENE } from '../support/playback';
-import { renderApp } from '../support/renderApp';
+import { advanceClock, advanceToNextToast } from '../support/fakeTime';
+import {
+  getSentPitches,
+  ONE_NOTE_SCENE,
+  REPEATING_NOTE_SCENE,
+  runPlayback,
+} from '../support/playback';
+import { renderApp, renderScene } from '../support/renderApp';
 import { createPresetRow } from '../support/storedRows';
 import { getPlaneContents } from '../support/timeplane';
 
@@ -119,5 +125,26 @@ describe('READ', () => {
     await pressControl('READ');
 
     expect(screen.getByText('No presets yet. Save one in WRITE.')).toBeOnTheScreen();
+  });
+
+  test('a preset that is read during playback plays without another Run', async () => {
+    const { midiOutput } = await renderScene({ rows: VERSE_ROW });
+    await runPlayback(100);
+
+    await pressControls('READ', VERSE_SLOT, 'All');
+    await advanceClock(700);
+
+    expect(getSentPitches(midiOutput)).toEqual([48]);
+  });
+
+  test('the toast of a read undoes it', async () => {
+    await renderScene({ ...REPEATING_NOTE_SCENE, rows: VERSE_ROW });
+    await pressControls('READ', VERSE_SLOT, 'All');
+    await advanceToNextToast();
+
+    await pressControl('Undo: “Verse” loaded');
+
+    expect(getPlaneContents()).toBe('2 triggers, 1 playhead');
+    expect(screen.getByLabelText('I plays C3')).toBeOnTheScreen();
   });
 });

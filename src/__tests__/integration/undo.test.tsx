@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { createLayers } from '../../../dev/sceneFactories';
 import { holdControl, pressControl, pressControls } from '../support/controls';
 import { PHONE } from '../support/device';
-import { advanceClock } from '../support/fakeTime';
+import { advanceClock, advanceToNextToast } from '../support/fakeTime';
 import { dragOnPlane, tapPlane } from '../support/gestures';
 import { ONE_NOTE_SCENE, runPlayback } from '../support/playback';
 import { renderApp, renderScene } from '../support/renderApp';
@@ -68,5 +68,46 @@ describe('the history buttons', () => {
     await pressControls('Undo', 'Redo');
 
     expect(screen.getByRole('heading')).toHaveTextContent('Edit');
+  });
+});
+
+describe('the toast of a deletion', () => {
+  test.each([
+    {
+      label: 'Delete trigger',
+      tapX: 0.625,
+      title: 'Trigger deleted',
+      remainder: '0 triggers, 1 playhead',
+    },
+    {
+      label: 'Delete playhead',
+      tapX: 0.5,
+      title: 'Playhead deleted',
+      remainder: '1 trigger, 0 playheads',
+    },
+    { label: 'Clear triggers', title: 'Triggers cleared', remainder: '0 triggers, 1 playhead' },
+    { label: 'Clear playheads', title: 'Playheads cleared', remainder: '1 trigger, 0 playheads' },
+    { label: 'Clear all', title: 'Plane cleared', remainder: '0 triggers, 0 playheads' },
+  ])('undoes $label', async ({ label, tapX, title, remainder }) => {
+    await renderScene(ONE_NOTE_SCENE);
+    await pressControl('EDIT');
+    if (tapX) await tapPlane(tapX, 0.5);
+    await pressControl(label);
+    await advanceToNextToast();
+    expect(getPlaneContents()).toBe(remainder);
+
+    await pressControl(`Undo: ${title}`);
+
+    expect(getPlaneContents()).toBe('1 trigger, 1 playhead');
+  });
+
+  test('stops offering Undo after the next edit', async () => {
+    await renderScene(ONE_NOTE_SCENE);
+    await pressControls('EDIT', 'Clear triggers');
+    await advanceToNextToast();
+
+    await dragOnPlane([0.5, 0.5], [0.2, 0.2]);
+
+    expect(screen.getByLabelText('Undo: Triggers cleared')).toBeDisabled();
   });
 });

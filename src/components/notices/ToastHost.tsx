@@ -25,7 +25,8 @@ function showNotice(container: ToastContainer, notice: Notice): string {
 
   AccessibilityInfo.announceForAccessibility(text);
   return container.show(text, {
-    id,
+    // An `id` of undefined would replace the one that the library generates.
+    ...(id && { id }),
     duration: Math.max(text.length * READING_MS_PER_CHARACTER, minDurationMs),
     data: notice,
   });

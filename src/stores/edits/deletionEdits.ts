@@ -22,7 +22,7 @@ export function clearFinishedPlayheads(): void {
   const finishedIds = useTransportStore.getState().finishedPlayheadIds;
   const playheads = useSceneStore
     .getState()
-    .playheads.filter(({ id }) => !finishedIds.includes(id));
+    .playheads.filter(({ id, looping }) => looping || !finishedIds.includes(id));
   commitDeletion({ playheads }, 'Finished playheads cleared');
 }
 
