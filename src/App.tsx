@@ -7,6 +7,7 @@ import { PaperProvider, Portal } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { useAppStateHandler } from '@/hooks/useAppStateHandler';
+import { useBackButton } from '@/hooks/useBackButton';
 import { useKeepAwakeWhileRunning } from '@/hooks/useKeepAwakeWhileRunning';
 import { PlaybackAnimationContext, useTimelineMirror } from '@/hooks/usePlaybackAnimation';
 import { ScreenLayoutContext, useWindowLayout } from '@/hooks/useScreenLayout';
@@ -30,6 +31,7 @@ function LoadedApp(): ReactElement {
   const layout = useWindowLayout();
   const animation = useTimelineMirror(engine);
   useAppStateHandler();
+  useBackButton();
   useKeepAwakeWhileRunning();
 
   function handleCrash(): void {

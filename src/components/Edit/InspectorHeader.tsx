@@ -1,5 +1,5 @@
-import { type ReactElement, useEffect } from 'react';
-import { BackHandler, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/common/IconButton';
 import { PanelHeader } from '@/components/common/PanelHeader';
@@ -12,16 +12,7 @@ interface InspectorHeaderProps {
   onDelete: () => void;
 }
 
-/** The header of the selection's fields. Its arrow and Android's back button both deselect. */
 export function InspectorHeader({ title, hint, onDelete }: InspectorHeaderProps): ReactElement {
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      setSelectedId(null);
-      return true;
-    });
-    return () => subscription.remove();
-  }, []);
-
   return (
     <PanelHeader
       title={title}
