@@ -24,6 +24,7 @@ export const ModeCenter = memo(function ModeCenter({ mode }: ModeCenterProps): R
       {isTimeplane && <PlaneGuides size={planeSize} />}
       <TimeplaneCanvas
         size={planeSize}
+        cornerRadius={planeRadius}
         variant={isPlaneCompact ? 'compact' : 'regular'}
         isVisible={isTimeplane}
         hasHandles={isTimeplane && center.hasHandles}

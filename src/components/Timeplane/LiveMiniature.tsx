@@ -25,7 +25,12 @@ export function LiveMiniature({ isVisible }: LiveMiniatureProps): ReactElement {
     >
       <PlaneSurface size={miniatureSize} borderRadius={radii.miniature}>
         <PlaneGuides size={miniatureSize} />
-        <TimeplaneCanvas size={miniatureSize} variant="miniature" isVisible={isVisible} />
+        <TimeplaneCanvas
+          size={miniatureSize}
+          cornerRadius={radii.miniature}
+          variant="miniature"
+          isVisible={isVisible}
+        />
       </PlaneSurface>
     </View>
   );

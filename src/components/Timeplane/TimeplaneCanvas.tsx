@@ -1,6 +1,6 @@
 import { Canvas, createPicture, Picture, useFont } from '@shopify/react-native-skia';
 import { memo, type ReactElement, useMemo } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useDerivedValue, useReducedMotion } from 'react-native-reanimated';
 
 import { usePlaybackAnimation } from '@/hooks/usePlaybackAnimation';
@@ -18,6 +18,7 @@ import { TRIGGER_RADII } from './planeMetrics';
 
 interface TimeplaneCanvasProps {
   size: number;
+  cornerRadius: number;
   variant: keyof typeof TRIGGER_RADII;
   /** A hidden canvas draws nothing but stays mounted, because its GPU surface is slow to create. */
   isVisible: boolean;
@@ -27,6 +28,7 @@ interface TimeplaneCanvasProps {
 /** Draws the scene on the UI thread. Neither playback nor an edit renders this component. */
 export const TimeplaneCanvas = memo(function TimeplaneCanvas({
   size,
+  cornerRadius,
   variant,
   isVisible,
   hasHandles = false,
@@ -47,12 +49,19 @@ export const TimeplaneCanvas = memo(function TimeplaneCanvas({
   );
   const emptyPicture = useMemo(() => createPicture(() => undefined), []);
 
+  // The canvas extends beyond the plane, so that an object on the edge is drawn whole.
+  const margin = 2 * TRIGGER_RADII[variant];
+  const width = size + 2 * margin;
+
   const picture = useDerivedValue(() => {
     if (!isVisible) return emptyPicture;
+    const canvas = resources.recorder.beginRecording({ x: 0, y: 0, width, height: width });
+    canvas.translate(margin, margin);
     drawFrame({
-      canvas: resources.recorder.beginRecording({ x: 0, y: 0, width: size, height: size }),
+      canvas,
       resources,
       size,
+      cornerRadius,
       timeMs: timeMs.get(),
       triggers: triggers.get(),
       playheads: playheads.get(),
@@ -69,8 +78,14 @@ export const TimeplaneCanvas = memo(function TimeplaneCanvas({
   });
 
   return (
-    <Canvas colorSpace="srgb" style={StyleSheet.absoluteFill}>
-      <Picture picture={picture} />
-    </Canvas>
+    <View style={[styles.container, { height: width, left: -margin, top: -margin, width }]}>
+      <Canvas colorSpace="srgb" style={StyleSheet.absoluteFill}>
+        <Picture picture={picture} />
+      </Canvas>
+    </View>
   );
+});
+
+const styles = StyleSheet.create({
+  container: { pointerEvents: 'none', position: 'absolute' },
 });

@@ -5,7 +5,7 @@ import { getPointAtBearing, type Point } from '@/core/geometry/plane';
 export const DIAL_RADIUS = 0.47;
 
 /** In points. */
-export const TRIGGER_RADII = { regular: 13, compact: 9.5, miniature: 7 } as const;
+export const TRIGGER_RADII = { regular: 13, compact: 9.5, miniature: 6 } as const;
 export const HANDLE_RADIUS = 15;
 
 /** Returns the center of a layer's handle. B's is further in, so that A's never hides it. */

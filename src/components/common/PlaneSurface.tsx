@@ -14,12 +14,12 @@ interface PlaneSurfaceProps {
 /** The square gradient behind the timeplane, the center editors and the thumbnails. */
 export function PlaneSurface({ size, borderRadius, children }: PlaneSurfaceProps): ReactElement {
   return (
-    <View style={[styles.surface, { borderRadius, height: size, width: size }]}>
+    <View style={{ height: size, width: size }}>
       <LinearGradient
         colors={gradientStops.timeplane}
         start={[0, 0]}
         end={[1, 1]}
-        style={StyleSheet.absoluteFill}
+        style={[StyleSheet.absoluteFill, { borderRadius }]}
       />
       <View style={[styles.outline, { borderRadius }]} />
       {children}
@@ -28,7 +28,6 @@ export function PlaneSurface({ size, borderRadius, children }: PlaneSurfaceProps
 }
 
 const styles = StyleSheet.create({
-  surface: { overflow: 'hidden' },
   outline: {
     ...StyleSheet.absoluteFill,
     borderColor: applyOpacity(palette.text, opacities.hairline),

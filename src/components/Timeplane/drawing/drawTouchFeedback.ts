@@ -2,7 +2,7 @@ import { PLANE_DIAGONAL, type Point } from '@/core/geometry/plane';
 import { clamp } from '@/core/math';
 import { LONG_PRESS_MS, type LongPress } from '@/stores/touchStore';
 
-import { type Frame, locatePlayhead, locateTrigger, toCanvasPoint } from './frame';
+import { beginPlaneClip, type Frame, locatePlayhead, locateTrigger, toCanvasPoint } from './frame';
 import { configurePaint } from './painting';
 
 /** In points; wide enough to show around a fingertip. */
@@ -26,9 +26,11 @@ export function drawSelection(frame: Frame): void {
   const origin = locatePlayhead(frame, playhead);
   const { paints, colors } = frame.resources;
   const reachPaint = configurePaint(paints.dashed, colors.white, 0.5, 1);
+  beginPlaneClip(frame);
   for (const reach of playhead.reachOpts) {
     frame.canvas.drawCircle(origin.x, origin.y, reach * PLANE_DIAGONAL * frame.size, reachPaint);
   }
+  frame.canvas.restore();
   drawSelectionRing(frame, origin);
 }
 

@@ -5,7 +5,7 @@ import type { Trigger } from '@/core/geometry/trigger';
 import { MAX_VELOCITY } from '@/core/sequencer/hits';
 import { computeFlashLevel, type Flash } from '@/playback/flashes';
 
-import { type Frame, locatePlayhead, locateTrigger } from './frame';
+import { beginPlaneClip, type Frame, locatePlayhead, locateTrigger } from './frame';
 import { configurePaint } from './painting';
 
 const PINNED_SCALE = 0.7;
@@ -84,6 +84,7 @@ function drawHalos(frame: Frame, litTriggers: readonly LocatedTrigger[], density
     createTint(frame, trigger, level ** density)
   );
   const sprites = litTriggers.map(() => atlas.halo);
+  beginPlaneClip(frame);
   frame.canvas.drawAtlas(
     atlas.image,
     sprites,
@@ -92,6 +93,7 @@ function drawHalos(frame: Frame, litTriggers: readonly LocatedTrigger[], density
     BlendMode.Modulate,
     tints
   );
+  frame.canvas.restore();
 }
 
 export function drawTriggers(frame: Frame): void {

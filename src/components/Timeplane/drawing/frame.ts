@@ -1,4 +1,4 @@
-import type { SkCanvas } from '@shopify/react-native-skia';
+import { ClipOp, type SkCanvas } from '@shopify/react-native-skia';
 
 import type { PerLayer } from '@/core/geometry/layer';
 import { clampToPlane, type Point, rotatePoint } from '@/core/geometry/plane';
@@ -16,6 +16,7 @@ export interface Frame extends TouchState {
   readonly resources: DrawingResources;
   /** The side of the plane, in points. */
   readonly size: number;
+  readonly cornerRadius: number;
   readonly timeMs: number;
   readonly triggers: readonly Trigger[];
   readonly playheads: readonly Playhead[];
@@ -25,6 +26,14 @@ export interface Frame extends TouchState {
   readonly selectedId: string | null;
   readonly hasHandles: boolean;
   readonly isMotionReduced: boolean;
+}
+
+/** Confines drawing to the rounded square until the next `canvas.restore()`. */
+export function beginPlaneClip({ canvas, size, cornerRadius }: Frame): void {
+  'worklet';
+  const rect = { x: 0, y: 0, width: size, height: size };
+  canvas.save();
+  canvas.clipRRect({ rect, rx: cornerRadius, ry: cornerRadius }, ClipOp.Intersect, true);
 }
 
 /** Converts plane units to points. */

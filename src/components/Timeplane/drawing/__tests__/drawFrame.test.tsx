@@ -21,6 +21,7 @@ function rasterizeFrame({ waves = {}, ...fields }) {
       canvas,
       resources,
       size: SIZE,
+      cornerRadius: 24,
       timeMs: 0,
       triggers: [trigger],
       playheads: [],
