@@ -118,7 +118,7 @@ export class OutputSelector {
     setConnection(result);
     if (result.status === 'connected' && isReconnection) {
       this.client.sendAllNotesOff();
-      postNotice({ kind: 'success', title: `${output.name} was reconnected` });
+      postNotice({ kind: 'success', topic: 'connection', title: `${output.name} was reconnected` });
     }
   }
 
@@ -133,6 +133,6 @@ export class OutputSelector {
     const listedOutput = useOutputStore.getState().outputs.find(({ id }) => id === outputId);
     const { name } = listedOutput ?? output;
     setConnection({ status: 'disconnected', output: { ...output, name } });
-    postNotice({ kind: 'warning', title: `${name} was disconnected` });
+    postNotice({ kind: 'warning', topic: 'connection', title: `${name} was disconnected` });
   }
 }

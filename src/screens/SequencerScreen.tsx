@@ -9,6 +9,7 @@ import { ExamplePicker } from '@/components/Examples/ExamplePicker';
 import { ModeCenter } from '@/components/ModeCenter';
 import { ModePanel } from '@/components/ModePanel';
 import { ModeRail } from '@/components/ModeRail/ModeRail';
+import { MODE_TABLE } from '@/components/modeTable';
 import { SmallScreenNotice } from '@/components/notices/SmallScreenNotice';
 import { ToastHost } from '@/components/notices/ToastHost';
 import { useScreenLayout } from '@/hooks/useScreenLayout';
@@ -45,9 +46,9 @@ export function SequencerScreen(): ReactElement {
         <View style={[styles.center, centerStyle]}>
           <View style={{ paddingVertical: hasBars ? 0 : planeMargin, width: planeSize }}>
             {hasBars && <TopBar />}
-            <View>
+            <View style={styles.plane}>
               <ModeCenter mode={mode} />
-              <ToastHost />
+              <ToastHost isOverEditor={MODE_TABLE[mode].center.kind === 'editor'} />
             </View>
             {hasBars && <NoteStrip />}
           </View>
@@ -71,6 +72,7 @@ const styles = StyleSheet.create({
     borderRightWidth: sizes.border,
   },
   center: { alignItems: 'center', justifyContent: 'center' },
+  plane: { zIndex: 1 },
   panel: { backgroundColor: palette.panel, borderColor: palette.border },
   sidePanel: { borderLeftWidth: sizes.border },
   stackedPanel: { borderTopWidth: sizes.border, flex: 1 },

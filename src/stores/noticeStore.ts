@@ -5,6 +5,8 @@ export interface Notice {
   readonly kind: 'success' | 'warning' | 'deletion';
   readonly title: string;
   readonly detail?: string;
+  /** A notice replaces the one before it with the same topic. Defaults to `title`. */
+  readonly topic?: string;
   /** Offers to undo the latest edit. */
   readonly isUndoable?: boolean;
 }
@@ -18,12 +20,6 @@ export const useNoticeStore = create<NoticeState>(() => ({ pendingNotices: [] })
 
 export function postNotice(notice: Notice): void {
   useNoticeStore.setState((state) => ({ pendingNotices: [...state.pendingNotices, notice] }));
-}
-
-export function takePendingNotices(): readonly Notice[] {
-  const { pendingNotices } = useNoticeStore.getState();
-  if (pendingNotices.length > 0) useNoticeStore.setState({ pendingNotices: [] });
-  return pendingNotices;
 }
 
 export function removeNotice(notice: Notice): void {

@@ -1,9 +1,9 @@
 import { setImmediate as flushPromises } from 'node:timers/promises';
 
-import { takePendingNotices } from '@/stores/noticeStore';
 import { updatePreferences, usePreferencesStore } from '@/stores/preferencesStore';
 
 import { DESK_SYNTH, FakeMidiOutput, POCKET_KEYS } from '../../../dev/FakeMidiOutput';
+import { takePendingNotices } from '../../../dev/pendingNotices';
 import { resetStores } from '../../../dev/resetStores';
 import { OutputSelector } from '../OutputSelector';
 import { useOutputStore } from '../outputStore';

@@ -1,6 +1,5 @@
 import { DEFAULT_PITCH_TABLE } from '@/core/pitch/pitchTable';
 import { STATUS } from '@/midi/messages';
-import { takePendingNotices } from '@/stores/noticeStore';
 
 import {
   listMessages,
@@ -9,6 +8,7 @@ import {
   playSceneUntil,
   runNextTickAt,
 } from './engineHarness';
+import { takePendingNotices } from '../../../dev/pendingNotices';
 import {
   getClockMessageTimesMs,
   getHeldNotes,

@@ -1,11 +1,11 @@
 import { setImmediate as flushPromises } from 'node:timers/promises';
 
 import { useOutputStore } from '@/midi/outputStore';
-import { takePendingNotices } from '@/stores/noticeStore';
 import { useTransportStore } from '@/stores/transportStore';
 
 import { playSceneUntil } from './engineHarness';
 import { DESK_SYNTH, POCKET_KEYS } from '../../../dev/FakeMidiOutput';
+import { takePendingNotices } from '../../../dev/pendingNotices';
 import {
   getNoteOffTimesMs,
   getNoteOnTimesMs,

@@ -1,8 +1,8 @@
 import { loadScene } from '@/stores/edits/loadScene';
-import { takePendingNotices } from '@/stores/noticeStore';
 import { setBpm, setRate, usePreferencesStore } from '@/stores/preferencesStore';
 import { getScene } from '@/stores/sceneStore';
 
+import { takePendingNotices } from '../../../dev/pendingNotices';
 import { ROW_KEYS } from '../rowKeys';
 import {
   addTestTrigger,

@@ -1,8 +1,8 @@
 import { addTrigger } from '@/stores/edits/triggerEdits';
-import { takePendingNotices } from '@/stores/noticeStore';
 import { usePresetStore } from '@/stores/presetStore';
 
 import { InMemoryKeyValueStore } from '../../../dev/InMemoryKeyValueStore';
+import { takePendingNotices } from '../../../dev/pendingNotices';
 import { resetStores } from '../../../dev/resetStores';
 import { VirtualClock } from '../../../dev/VirtualClock';
 import { openStorage } from '../openStorage';

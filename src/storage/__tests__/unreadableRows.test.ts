@@ -2,10 +2,10 @@ import { createIntegerSequence } from '@/core/math';
 import { DEFAULT_PITCH_TABLE } from '@/core/pitch/pitchTable';
 import { EMPTY_GEOMETRY } from '@/core/scene';
 import { DEFAULT_SETTINGS } from '@/core/settings';
-import { takePendingNotices } from '@/stores/noticeStore';
 import { setBpm, usePreferencesStore } from '@/stores/preferencesStore';
 import { getScene } from '@/stores/sceneStore';
 
+import { takePendingNotices } from '../../../dev/pendingNotices';
 import { ROW_KEYS } from '../rowKeys';
 import {
   addTestTrigger,

@@ -15,7 +15,7 @@ export function addPlayhead(origin: Point, { looping }: Pick<Playhead, 'looping'
     postNotice({
       kind: 'warning',
       title: 'Limit reached',
-      detail: `The plane holds ${MAX_PLAYHEAD_COUNT} playheads. Delete some in EDIT.`,
+      detail: `${MAX_PLAYHEAD_COUNT} playheads at most. Delete some in EDIT.`,
     });
     return false;
   }

@@ -19,7 +19,7 @@ export function addTrigger(screenPoint: Point, anglesDeg: PerLayer<number>): boo
     postNotice({
       kind: 'warning',
       title: 'Limit reached',
-      detail: `The plane holds ${MAX_TRIGGER_COUNT} triggers. Delete some in EDIT.`,
+      detail: `${MAX_TRIGGER_COUNT} triggers at most. Delete some in EDIT.`,
     });
     return false;
   }

@@ -1,8 +1,8 @@
 import { undoEdit } from '@/stores/historyStore';
-import { takePendingNotices } from '@/stores/noticeStore';
 import { applySceneChanges, useSceneStore } from '@/stores/sceneStore';
 import { useTransportStore } from '@/stores/transportStore';
 
+import { takePendingNotices } from '../../../../dev/pendingNotices';
 import { resetStores } from '../../../../dev/resetStores';
 import { createPlayhead, createTrigger } from '../../../../dev/sceneFactories';
 import {

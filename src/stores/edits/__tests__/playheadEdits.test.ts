@@ -1,8 +1,8 @@
 import { DEFAULT_PLAYHEAD_OPTIONS } from '@/core/geometry/playhead';
-import { takePendingNotices } from '@/stores/noticeStore';
 import { updatePreferences } from '@/stores/preferencesStore';
 import { useSceneStore } from '@/stores/sceneStore';
 
+import { takePendingNotices } from '../../../../dev/pendingNotices';
 import { resetStores } from '../../../../dev/resetStores';
 import { addPlayhead, updatePlayhead } from '../playheadEdits';
 

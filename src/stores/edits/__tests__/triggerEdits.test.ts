@@ -1,8 +1,8 @@
 import { useHistoryStore } from '@/stores/historyStore';
-import { takePendingNotices } from '@/stores/noticeStore';
 import { updatePreferences } from '@/stores/preferencesStore';
 import { applySceneChanges, useSceneStore } from '@/stores/sceneStore';
 
+import { takePendingNotices } from '../../../../dev/pendingNotices';
 import { resetStores } from '../../../../dev/resetStores';
 import { createTrigger } from '../../../../dev/sceneFactories';
 import {
