@@ -6,6 +6,9 @@ import type { MidiOutput, OutputInfo, Subscription } from './MidiOutput';
 import { disambiguateNames } from './outputNames';
 import { type Connection, useOutputStore } from './outputStore';
 
+/** Exceeds the scheduler's look-ahead plus a network's latency. */
+const DRAIN_DELAY_MS = 200;
+
 /** What playback must do to the connected output when the selection changes. */
 interface OutputClient {
   /** Ends the held notes and the MIDI clock. */
@@ -69,6 +72,10 @@ export class OutputSelector {
 
   async setNetworkSessionEnabled(isEnabled: boolean): Promise<void> {
     updatePreferences({ networkSessionEnabled: isEnabled });
+    if (!isEnabled && getConnection().output?.transport === 'network') {
+      await this.deselectOutput();
+      if (usePreferencesStore.getState().networkSessionEnabled) return;
+    }
     try {
       await this.midiOutput.networkSession?.setEnabled(isEnabled);
     } catch {
@@ -100,6 +107,14 @@ export class OutputSelector {
     if (savedOutput && (status === 'none' || status === 'disconnected')) {
       this.selectOutput(savedOutput);
     }
+  }
+
+  /** Resolves once the output has received its last note-offs. */
+  private async deselectOutput(): Promise<void> {
+    this.client.releaseOutput();
+    setConnection({ status: 'none' });
+    updatePreferences({ midiOutputId: null });
+    await new Promise((resolve) => setTimeout(resolve, DRAIN_DELAY_MS));
   }
 
   /** A `request` that is no longer the current connection has been superseded, and is ignored. */
