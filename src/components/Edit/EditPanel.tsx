@@ -2,6 +2,7 @@ import { type ReactElement, useDeferredValue } from 'react';
 
 import { PanelHeader } from '@/components/common/PanelHeader';
 import { Section } from '@/components/common/Section';
+import { SectionStack } from '@/components/common/SectionStack';
 import { ExampleButton } from '@/components/Examples/ExampleButton';
 import { useEditorStore } from '@/stores/editorStore';
 import { useSceneStore } from '@/stores/sceneStore';
@@ -23,10 +24,12 @@ export function EditPanel(): ReactElement {
   return (
     <>
       <PanelHeader title="Edit" hint="Drag anything to move it. Tap it to change it." />
-      <ClockSection />
-      <ChannelOffsetSection />
+      <SectionStack>
+        <ClockSection />
+        <ChannelOffsetSection />
+      </SectionStack>
       <TimingSections />
-      <Section label="Examples" placement="bottom">
+      <Section label="Examples" isAtBottom>
         <ExampleButton />
       </Section>
       <ClearSection />

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { ChipSection } from '@/components/common/ChipSection';
 import { formatBeats, formatNoteLength } from '@/components/common/formatting';
+import { SectionStack } from '@/components/common/SectionStack';
 import { computeTravelBeats } from '@/core/sequencer/tempo';
 import {
   BEATS_PER_BAR,
@@ -22,7 +23,7 @@ export function TimingSections(): ReactElement {
   const quantizeBeats = usePreferencesStore((state) => state.quantizeBeats);
   const cycleSyncBeats = usePreferencesStore((state) => state.cycleSyncBeats);
   return (
-    <>
+    <SectionStack>
       <ChipSection
         label="Grid"
         annotation={`one cell = ${formatBeats(computeTravelBeats(1 / gridSize, rate, 1))}`}
@@ -46,6 +47,6 @@ export function TimingSections(): ReactElement {
         isSelected={(option) => option === cycleSyncBeats}
         onPress={(option) => updatePreferences({ cycleSyncBeats: option })}
       />
-    </>
+    </SectionStack>
   );
 }

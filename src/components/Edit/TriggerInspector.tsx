@@ -28,13 +28,14 @@ export function TriggerInspector({ trigger }: TriggerInspectorProps): ReactEleme
         onTypeChange={(type) => updateTrigger(id, { type })}
         onLayerChange={(layer) => setTriggerLayer(id, layer, timeline.getAnglesDeg())}
         onLengthChange={(lengthBeats) => updateTrigger(id, { lengthBeats })}
-      />
-      <ToggleSection
-        title="Muted"
-        detail="Waves pass through it"
-        isOn={trigger.muted}
-        onChange={(muted) => updateTrigger(id, { muted })}
-      />
+      >
+        <ToggleSection
+          title="Muted"
+          detail="Waves pass through it"
+          isOn={trigger.muted}
+          onChange={(muted) => updateTrigger(id, { muted })}
+        />
+      </TriggerFields>
     </>
   );
 }

@@ -73,7 +73,7 @@ export function MidiPanel(): ReactElement {
       <PanelHeader title="MIDI output" hint="Isochron makes no sound. It plays your gear." />
       <OutputList />
       {isSupported && <ConnectionOptions />}
-      <Section placement="bottom">
+      <Section isAtBottom isFullWidth>
         <AppText variant="caption" color={palette.textSecondary} isCentered>
           {`Isochron ${Constants.expoConfig?.version} · No data is collected`}
         </AppText>

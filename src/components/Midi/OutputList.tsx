@@ -25,7 +25,7 @@ function NoOutputsCard(): ReactElement {
     : 'pair one over Bluetooth';
   const messages = {
     ready: `No MIDI outputs found — connect a device or ${alternative}.`,
-    unsupported: 'This device has no MIDI support, so Isochron can’t reach your gear from it.',
+    unsupported: 'This device has no MIDI support, so Isochron can’t reach your gear.',
     failed: 'The list of MIDI outputs couldn’t be read.',
   };
   return (
@@ -48,6 +48,7 @@ function NoOutputsCard(): ReactElement {
 export function OutputList(): ReactElement {
   const outputs = useOutputStore((state) => state.outputs);
   const connection = useOutputStore((state) => state.connection);
+  const sortedOutputs = [...outputs].sort((first, second) => first.name.localeCompare(second.name));
   return (
     <Section label={outputs.length > 0 ? 'Outputs' : undefined}>
       {connection.status === 'disconnected' && (
@@ -58,7 +59,7 @@ export function OutputList(): ReactElement {
           style={styles.disconnected}
         />
       )}
-      {outputs.map((output) => (
+      {sortedOutputs.map((output) => (
         <OutputRow key={output.id} output={output} />
       ))}
       {outputs.length === 0 && <NoOutputsCard />}

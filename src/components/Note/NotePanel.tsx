@@ -32,13 +32,14 @@ export function NotePanel(): ReactElement {
         onTypeChange={(currentType) => updatePreferences({ currentType })}
         onLayerChange={(currentLayer) => updatePreferences({ currentLayer })}
         onLengthChange={(currentLengthBeats) => updatePreferences({ currentLengthBeats })}
-      />
-      <ToggleSection
-        title="Advance"
-        detail="Move to the next type after each tap"
-        isOn={isAdvanceOn}
-        onChange={(advance) => updatePreferences({ advance })}
-      />
+      >
+        <ToggleSection
+          title="Advance"
+          detail="Move to the next type after each tap"
+          isOn={isAdvanceOn}
+          onChange={(advance) => updatePreferences({ advance })}
+        />
+      </TriggerFields>
     </>
   );
 }

@@ -1,10 +1,11 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { ChipSection } from '@/components/common/ChipSection';
 import { formatNoteLength } from '@/components/common/formatting';
 import { Grid } from '@/components/common/Grid';
 import { OptionChip } from '@/components/common/OptionChip';
 import { Section } from '@/components/common/Section';
+import { SectionStack } from '@/components/common/SectionStack';
 import { TypeTile } from '@/components/common/TypeTile';
 import { LAYER_IDS, type LayerId } from '@/core/geometry/layer';
 import {
@@ -24,6 +25,8 @@ interface TriggerFieldsProps {
   onTypeChange: (type: TriggerType) => void;
   onLayerChange: (layer: LayerId) => void;
   onLengthChange: (lengthBeats: number) => void;
+  /** Further sections, which follow the last field in its column. */
+  children?: ReactNode;
 }
 
 /** The options of the next trigger in NOTE, and of the selected one in EDIT. */
@@ -32,6 +35,7 @@ export function TriggerFields({
   onTypeChange,
   onLayerChange,
   onLengthChange,
+  children,
 }: TriggerFieldsProps): ReactElement {
   const { isPanelNarrow } = useScreenLayout();
   const captions = [
@@ -58,30 +62,33 @@ export function TriggerFields({
           ))}
         </Grid>
       </Section>
-      <Section label="Layer">
-        <Grid columnCount={LAYER_IDS.length}>
-          {LAYER_IDS.map((layer) => (
-            <OptionChip
-              key={layer}
-              role="radio"
-              variant="option"
-              label={`Layer ${layer}`}
-              accessibilityLabel={`Layer ${layer}`}
-              dotColor={layerColors[layer]}
-              isSelected={options.layer === layer}
-              onPress={() => onLayerChange(layer)}
-            />
-          ))}
-        </Grid>
-      </Section>
-      <ChipSection
-        label="Note length"
-        options={NOTE_LENGTHS_BEATS}
-        formatOption={formatNoteLength}
-        variant={isPanelNarrow ? 'valueSmall' : 'value'}
-        isSelected={(lengthBeats) => options.lengthBeats === lengthBeats}
-        onPress={onLengthChange}
-      />
+      <SectionStack>
+        <Section label="Layer">
+          <Grid columnCount={LAYER_IDS.length}>
+            {LAYER_IDS.map((layer) => (
+              <OptionChip
+                key={layer}
+                role="radio"
+                variant="option"
+                label={`Layer ${layer}`}
+                accessibilityLabel={`Layer ${layer}`}
+                dotColor={layerColors[layer]}
+                isSelected={options.layer === layer}
+                onPress={() => onLayerChange(layer)}
+              />
+            ))}
+          </Grid>
+        </Section>
+        <ChipSection
+          label="Note length"
+          options={NOTE_LENGTHS_BEATS}
+          formatOption={formatNoteLength}
+          variant={isPanelNarrow ? 'valueSmall' : 'value'}
+          isSelected={(lengthBeats) => options.lengthBeats === lengthBeats}
+          onPress={onLengthChange}
+        />
+        {children}
+      </SectionStack>
     </>
   );
 }

@@ -28,7 +28,7 @@ const REGULAR_METRICS: MatrixMetrics = {
   readoutWidth: 100,
 };
 const COMPACT_METRICS: MatrixMetrics = {
-  padding: space.sm,
+  padding: space.grid,
   cellGap: space.xxs,
   groupGap: space.xs,
   badgeSize: 'sm',

@@ -30,7 +30,7 @@ function ClearFinishedSection(): ReactElement | null {
   );
   if (!hasFinished) return null;
   return (
-    <Section placement="bottom">
+    <Section isAtBottom>
       <ActionButton label="Clear finished" glyph="broom" onPress={clearFinishedPlayheads} />
     </Section>
   );
@@ -46,8 +46,9 @@ export function PlayPanel(): ReactElement {
         onChange={(changes) =>
           updatePreferences({ currentPlayheadOptions: { ...options, ...changes } })
         }
-      />
-      <RateSection />
+      >
+        <RateSection />
+      </PlayheadFields>
       <ClearFinishedSection />
     </>
   );

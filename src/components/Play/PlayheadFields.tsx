@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { formatSigned } from '@/components/common/formatting';
+import { SectionStack } from '@/components/common/SectionStack';
 import {
   CHANNEL_OPTIONS,
   type ChannelOption,
@@ -18,6 +19,8 @@ import { RotationSection } from './RotationSection';
 interface PlayheadFieldsProps {
   options: PlayheadOptions;
   onChange: (changes: Partial<PlayheadOptions>) => void;
+  /** Further sections, which follow the last field in its column. */
+  children?: ReactNode;
 }
 
 function formatChannelOption(option: ChannelOption): string {
@@ -25,8 +28,17 @@ function formatChannelOption(option: ChannelOption): string {
   return option === 'flip' ? 'Flip' : `${option}`;
 }
 
+function explainChannelOptions(channelOpts: readonly ChannelOption[]): string {
+  return [
+    channelOpts.includes('mute') && 'Mute plays a rest.',
+    channelOpts.includes('flip') && 'Flip mutes or unmutes what it hits.',
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
 /** The options of the next playhead in PLAY, and of the selected one in EDIT. */
-export function PlayheadFields({ options, onChange }: PlayheadFieldsProps): ReactElement {
+export function PlayheadFields({ options, onChange, children }: PlayheadFieldsProps): ReactElement {
   const { isPanelNarrow } = useScreenLayout();
   return (
     <>
@@ -68,11 +80,15 @@ export function PlayheadFields({ options, onChange }: PlayheadFieldsProps): Reac
         options={CHANNEL_OPTIONS}
         enabledOptions={options.channelOpts}
         formatOption={formatChannelOption}
+        footnote={explainChannelOptions(options.channelOpts)}
         columnCount={6}
         variant={isPanelNarrow ? 'valueSmall' : 'value'}
         onChange={(channelOpts) => onChange({ channelOpts })}
       />
-      <RotationSection options={options} onChange={onChange} />
+      <SectionStack>
+        <RotationSection options={options} onChange={onChange} />
+        {children}
+      </SectionStack>
     </>
   );
 }

@@ -8,7 +8,7 @@ import { palette, space } from '@/theme/tokens';
 
 interface RandomOptionSectionProps<Option> extends Pick<
   ChipSectionProps<Option>,
-  'label' | 'options' | 'formatOption' | 'columnCount' | 'variant'
+  'label' | 'options' | 'formatOption' | 'columnCount' | 'variant' | 'footnote'
 > {
   enabledOptions: readonly Option[];
   /** When the playhead picks among the enabled options. */

@@ -1,4 +1,5 @@
 import { type ComponentType, type ReactElement, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { Grid } from '@/components/common/Grid';
 import { PanelHeader } from '@/components/common/PanelHeader';
@@ -8,6 +9,9 @@ import { type PresetSlot, usePresetStore } from '@/stores/presetStore';
 import { palette } from '@/theme/tokens';
 
 import { type SlotAction, SlotTile } from './SlotTile';
+
+/** Fits a thumbnail and a date. */
+const MIN_TILE_WIDTH = 158;
 
 export interface SlotDialogProps {
   slotIndex: number;
@@ -32,7 +36,9 @@ export function SlotPanel({
   emptyHint,
   Dialog,
 }: SlotPanelProps): ReactElement {
-  const { panelColumnCount, isPanelNarrow } = useScreenLayout();
+  const { panelColumnCount, sectionWidth } = useScreenLayout();
+  const { fontScale } = useWindowDimensions();
+  const tilesPerColumn = sectionWidth / Math.max(fontScale, 1) < 2 * MIN_TILE_WIDTH ? 1 : 2;
   const slots = usePresetStore((state) => state.slots);
   const [openSlotIndex, setOpenSlotIndex] = useState<number | null>(null);
   const usedCount = slots.filter(({ status }) => status !== 'empty').length;
@@ -44,8 +50,8 @@ export function SlotPanel({
         hint={usedCount > 0 ? hint : emptyHint}
         trailing={`${usedCount} / ${slots.length}`}
       />
-      <Section placement="fullWidth">
-        <Grid columnCount={isPanelNarrow ? 1 : 2 * panelColumnCount}>
+      <Section isFullWidth>
+        <Grid columnCount={tilesPerColumn * panelColumnCount}>
           {slots.map((slot, slotIndex) => (
             <SlotTile
               key={slotIndex}

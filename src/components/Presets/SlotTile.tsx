@@ -46,15 +46,10 @@ function SlotText({ slot }: Pick<SlotTileProps, 'slot'>): ReactElement {
   const isSaved = slot.status === 'saved';
   return (
     <>
-      <AppText variant="option" color={isSaved ? palette.text : palette.warning} numberOfLines={2}>
+      <AppText variant="option" color={isSaved ? palette.text : palette.warning}>
         {isSaved ? slot.preset.name : 'Damaged'}
       </AppText>
-      <AppText
-        variant="caption"
-        color={palette.textSecondary}
-        numberOfLines={1}
-        adjustsFontSizeToFit
-      >
+      <AppText variant="caption" color={palette.textSecondary}>
         {isSaved ? formatSavedDate(slot.preset) : 'Can’t be read'}
       </AppText>
     </>

@@ -65,11 +65,11 @@ function LayerCard({ layer }: LayerProps): ReactElement {
 export function SpinPanel(): ReactElement {
   return (
     <>
-      <PanelHeader title="Spin" hint="Triggers turn. Playheads stay where they are." />
+      <PanelHeader title="Spin" hint="Triggers turn as it runs. Playheads stay put." />
       {LAYER_IDS.map((layer) => (
         <LayerCard key={layer} layer={layer} />
       ))}
-      <Section placement="fullWidth">
+      <Section isFullWidth>
         <ActionButton label="Reset" glyph="restore" onPress={resetLayers} />
       </Section>
     </>

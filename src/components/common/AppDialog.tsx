@@ -14,7 +14,7 @@ import { IconDisc } from './IconDisc';
 import { SceneThumbnail } from './SceneThumbnail';
 
 const REGULAR_METRICS = { maxWidth: 440, padding: space.lg, gap: space.md, imageSize: sizes.image };
-const SHORT_METRICS = { maxWidth: 580, padding: space.md, gap: space.sm, imageSize: sizes.button };
+const SHORT_METRICS = { maxWidth: 580, padding: space.md, gap: space.ms, imageSize: sizes.button };
 
 interface AppDialogProps {
   /** A dialog with a text field sits at the top, above the keyboard, and ignores backdrop taps. */

@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import { useScreenLayout } from '@/hooks/useScreenLayout';
-import { sizes, space } from '@/theme/tokens';
+import { palette, sizes, space } from '@/theme/tokens';
 
+import { AppText } from './AppText';
 import { Grid } from './Grid';
 import { OptionChip, type OptionChipProps } from './OptionChip';
 import { Section } from './Section';
@@ -10,6 +11,7 @@ import { Section } from './Section';
 export interface ChipSectionProps<Option> {
   label: string;
   annotation?: ReactNode;
+  footnote?: string;
   options: readonly Option[];
   formatOption: (option: Option) => string;
   role?: OptionChipProps['role'];
@@ -24,6 +26,7 @@ export interface ChipSectionProps<Option> {
 export function ChipSection<Option>({
   label,
   annotation,
+  footnote = '',
   options,
   formatOption,
   role = 'radio',
@@ -54,6 +57,11 @@ export function ChipSection<Option>({
           />
         ))}
       </Grid>
+      {footnote !== '' && (
+        <AppText variant="caption" color={palette.textSecondary}>
+          {footnote}
+        </AppText>
+      )}
     </Section>
   );
 }

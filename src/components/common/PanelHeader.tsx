@@ -34,29 +34,37 @@ export function PanelHeader({
     ) : (
       trailing
     );
+  const hintView = (
+    <AppText variant="hint" color={palette.textSecondary}>
+      {hint}
+    </AppText>
+  );
+  const isHintBesideButtons = hasBars && leading !== undefined;
   return (
     <View style={styles.header}>
       <View style={styles.row}>
         {leading}
-        <AppText
-          role="heading"
-          variant="title"
-          color={titleColor}
-          numberOfLines={1}
-          adjustsFontSizeToFit
-          style={styles.text}
-        >
-          {title}
-        </AppText>
+        <View style={styles.text}>
+          <AppText
+            role="heading"
+            variant={isPanelNarrow ? 'subtitle' : 'title'}
+            color={titleColor}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
+            {title}
+          </AppText>
+          {isHintBesideButtons && hintView}
+        </View>
         {!hasBars && <HistoryButtons />}
         {!isPanelNarrow && trailingView}
       </View>
-      <View style={styles.row}>
-        <AppText variant="hint" color={palette.textSecondary} style={styles.text}>
-          {hint}
-        </AppText>
-        {isPanelNarrow && trailingView}
-      </View>
+      {!isHintBesideButtons && (
+        <View style={styles.row}>
+          <View style={styles.text}>{hintView}</View>
+          {isPanelNarrow && trailingView}
+        </View>
+      )}
     </View>
   );
 }

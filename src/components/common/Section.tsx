@@ -14,8 +14,10 @@ interface SectionHeadingProps {
 }
 
 interface SectionProps extends Partial<SectionHeadingProps> {
-  /** `bottom` applies in a panel of one column, and `fullWidth` in a panel of two. */
-  placement?: 'inline' | 'bottom' | 'fullWidth';
+  /** Applies in a panel of one column. */
+  isAtBottom?: boolean;
+  /** Applies in a panel of two columns. */
+  isFullWidth?: boolean;
   children: ReactNode;
 }
 
@@ -44,7 +46,8 @@ export function SectionHeading({
 export function Section({
   label,
   annotation,
-  placement = 'inline',
+  isAtBottom,
+  isFullWidth,
   children,
 }: SectionProps): ReactElement {
   const { sectionWidth, panelColumnCount } = useScreenLayout();
@@ -52,8 +55,8 @@ export function Section({
     <View
       style={[
         styles.section,
-        { width: placement === 'fullWidth' ? '100%' : sectionWidth },
-        placement === 'bottom' && panelColumnCount === 1 && styles.bottom,
+        { width: isFullWidth ? '100%' : sectionWidth },
+        isAtBottom && panelColumnCount === 1 && styles.bottom,
       ]}
     >
       {label && <SectionHeading label={label} annotation={annotation} />}
