@@ -80,15 +80,17 @@ export function PresetNameForm({ slotIndex, slot, onDismiss }: SlotDialogProps):
           onChangeText={(text) => setName(truncatePresetName(text.trimStart()))}
           onSubmitEditing={() => void savePreset()}
         />
-        <ButtonRow>
-          <ActionButton label="Cancel" onPress={onDismiss} />
-          <ActionButton
-            label="Save"
-            variant="primary"
-            isDisabled={status === 'saving'}
-            onPress={() => void savePreset()}
-          />
-        </ButtonRow>
+        <View style={isShort && styles.buttonsInRow}>
+          <ButtonRow>
+            <ActionButton label="Cancel" onPress={onDismiss} />
+            <ActionButton
+              label="Save"
+              variant="primary"
+              isDisabled={status === 'saving'}
+              onPress={() => void savePreset()}
+            />
+          </ButtonRow>
+        </View>
       </View>
     </>
   );
@@ -98,5 +100,7 @@ const styles = StyleSheet.create({
   controls: { columnGap: space.sm, rowGap: space.md },
   controlsInRow: { alignItems: 'flex-end', flexDirection: 'row' },
   input: { height: sizes.button },
+  // Without a width, Yoga lets the growing buttons take the whole row.
+  buttonsInRow: { width: '40%' },
   inputInRow: { flex: 1 },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 
 import type { Geometry } from '@/core/scene';
@@ -60,6 +60,8 @@ export function DialogHeader({ title, detail, isError, image }: DialogHeaderProp
 export function AppDialog({ hasTextField, onDismiss, children }: AppDialogProps): ReactElement {
   const { isShort } = useScreenLayout();
   const { maxWidth, padding, gap } = useDialogMetrics();
+  // On iOS, Paper applies `width` and `maxWidth` to different views, so only `width` is given.
+  const width = Math.min(maxWidth, useWindowDimensions().width - 2 * space.sm);
   return (
     <Portal>
       <Modal
@@ -68,7 +70,7 @@ export function AppDialog({ hasTextField, onDismiss, children }: AppDialogProps)
         dismissableBackButton
         overlayAccessibilityLabel="Close dialog"
         style={[styles.overlay, hasTextField && (isShort ? styles.atTop : styles.inUpperHalf)]}
-        contentContainerStyle={[styles.container, { maxWidth }]}
+        contentContainerStyle={[styles.container, { width }]}
         onDismiss={onDismiss}
       >
         <FadeInView role="dialog" style={[surfaces.card, styles.dialog]}>
@@ -89,7 +91,7 @@ const styles = StyleSheet.create({
   overlay: { alignItems: 'center', padding: space.sm },
   atTop: { justifyContent: 'flex-start' },
   inUpperHalf: { justifyContent: 'flex-start', paddingTop: space.xl },
-  container: { borderRadius: radii.surface, maxHeight: '100%', width: '100%' },
+  container: { borderRadius: radii.surface, maxHeight: '100%' },
   dialog: { borderColor: palette.track, borderRadius: radii.surface, flexShrink: 1 },
   header: { alignItems: 'center', flexDirection: 'row', gap: space.md },
   headerText: { flex: 1, gap: space.xxs },

@@ -21,7 +21,14 @@ export function AppText({
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      style={[styles.text, styles[variant], isCentered && styles.centered, { color }, style]}
+      style={[
+        styles.text,
+        styles[variant],
+        isCentered && styles.centered,
+        textProps.adjustsFontSizeToFit && styles.shrinkable,
+        { color },
+        style,
+      ]}
       {...textProps}
     />
   );
@@ -29,6 +36,8 @@ export function AppText({
 
 const styles = StyleSheet.create({
   ...textStyles,
-  text: { userSelect: 'none' },
+  text: { includeFontPadding: false, userSelect: 'none' },
+  // A fixed line height does not shrink with the font, and iOS can then find no size that fits.
+  shrinkable: { lineHeight: undefined },
   centered: { textAlign: 'center' },
 });
