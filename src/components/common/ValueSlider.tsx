@@ -1,6 +1,6 @@
 import Slider from '@react-native-community/slider';
 import { type ReactElement, useMemo } from 'react';
-import { type DimensionValue, StyleSheet, View } from 'react-native';
+import { type DimensionValue, Platform, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { clampToRange, type Range } from '@/core/math';
@@ -41,9 +41,13 @@ export function ValueSlider({
   screenReaderStep,
   onChange,
 }: ValueSliderProps): ReactElement {
-  // As a native gesture the slider keeps its finger in a scrolling panel and beside another drag.
+  // On Android, only a native gesture keeps its finger in a scrolling panel and beside a drag.
   const gesture = useMemo(
-    () => Gesture.Native().shouldActivateOnStart(true).disallowInterruption(true),
+    () =>
+      Gesture.Native()
+        .shouldActivateOnStart(true)
+        .disallowInterruption(true)
+        .shouldCancelWhenOutside(false),
     []
   );
   const span = range.max - range.min;
@@ -78,7 +82,7 @@ export function ValueSlider({
         <View style={[surfaces.thumb, styles.thumb, { left: toPercent(value - range.min) }]} />
       </View>
       <GestureDetector gesture={gesture}>
-        <View aria-hidden collapsable={false}>
+        <View aria-hidden collapsable={false} style={styles.touchArea}>
           <Slider
             tapToSeek
             step={1}
@@ -87,8 +91,12 @@ export function ValueSlider({
             minimumTrackTintColor={palette.transparent}
             maximumTrackTintColor={palette.transparent}
             thumbTintColor={palette.transparent}
-            thumbSize={sizes.thumb}
-            style={styles.slider}
+            thumbSize={sizes.touchTarget}
+            style={Platform.select({
+              android: styles.androidSlider,
+              ios: styles.iosSlider,
+              default: styles.touchArea,
+            })}
             onValueChange={handlePositionChange}
           />
         </View>
@@ -99,7 +107,11 @@ export function ValueSlider({
 
 const styles = StyleSheet.create({
   container: { justifyContent: 'center' },
-  slider: { height: sizes.touchTarget },
+  touchArea: { height: sizes.touchTarget, justifyContent: 'center' },
+  // Android's slider keeps its own height of about 18 dp, so it is stretched over the touch area.
+  androidSlider: { transform: [{ scaleY: 2.4 }] },
+  // An iOS drag starts only on the thumb. This margin centers the large thumb on the drawn one.
+  iosSlider: { marginHorizontal: (sizes.thumb - sizes.touchTarget) / 2 },
   track: {
     backgroundColor: palette.track,
     borderRadius: radii.round,
