@@ -97,3 +97,16 @@ describe('a selected output that is unplugged and returns 2 s later', () => {
     expect(takePendingNotices().at(-1)).toMatchObject({ title: 'Desk synth was reconnected' });
   });
 });
+
+test('switching the network session off during a note sends its note-off first', async () => {
+  const { clock, midiOutput, outputSelector } = await playSceneUntil(0, BEAT_SCENE);
+  await outputSelector.setNetworkSessionEnabled(true);
+  outputSelector.selectOutput(midiOutput.outputs.at(-1));
+  await flushPromises();
+  clock.advanceTo(550);
+  await outputSelector.setNetworkSessionEnabled(false);
+  expect(getSentNoteMessages(midiOutput)).toMatchObject([
+    { kind: 'on', outputId: 'network-session', timestampMs: 500 },
+    { kind: 'off', outputId: 'network-session', timestampMs: 550 },
+  ]);
+});
