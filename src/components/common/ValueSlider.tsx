@@ -1,6 +1,6 @@
 import Slider from '@react-native-community/slider';
 import { type ReactElement, useMemo } from 'react';
-import { type DimensionValue, Platform, StyleSheet, View } from 'react-native';
+import { type DimensionValue, Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { clampToRange, type Range } from '@/core/math';
@@ -92,7 +92,7 @@ export function ValueSlider({
             maximumTrackTintColor={palette.transparent}
             thumbTintColor={palette.transparent}
             thumbSize={sizes.touchTarget}
-            style={Platform.select({
+            style={Platform.select<ViewStyle>({
               android: styles.androidSlider,
               ios: styles.iosSlider,
               default: styles.touchArea,
