@@ -66,7 +66,7 @@ function renderHeading(label: string, textAlign: 'left' | 'right' = 'left'): Rea
       color={palette.textSecondary}
       numberOfLines={1}
       adjustsFontSizeToFit
-      style={{ textAlign }}
+      style={{ flexShrink: 1, textAlign }}
     >
       {label}
     </AppText>

@@ -40,7 +40,12 @@ export const RootKey = memo(function RootKey({
       ]}
       onPress={() => setRoot(pitch)}
     >
-      <AppText variant={textVariant} color={isRoot ? palette.text : idleColor} numberOfLines={1}>
+      <AppText
+        variant={textVariant}
+        color={isRoot ? palette.text : idleColor}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
         {formatPitch(pitch)}
       </AppText>
       {markedType && <View style={[styles.mark, { backgroundColor: typeColors[markedType] }]} />}

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Circle, Svg } from 'react-native-svg';
 
 import { AppText } from '@/components/common/AppText';
@@ -17,6 +17,7 @@ interface WaveIllustrationProps {
   isCompact: boolean;
 }
 
+const MIN_ILLUSTRATED_SIZE = 290;
 const RINGS = [
   { radius: 30, opacity: 1 },
   { radius: 60, opacity: 0.65 },
@@ -54,11 +55,12 @@ function WaveIllustration({ isCompact }: WaveIllustrationProps): ReactElement {
 
 /** Only the example button takes touches; all others pass through to the plane. */
 export function EmptyPlaneHint({ title, detail }: EmptyPlaneText): ReactElement {
-  const { isPlaneCompact } = useScreenLayout();
+  const { isPlaneCompact, planeSize } = useScreenLayout();
+  const hasIllustration = planeSize / useWindowDimensions().fontScale >= MIN_ILLUSTRATED_SIZE;
   return (
     <>
       <View style={[styles.message, { gap: isPlaneCompact ? space.grid : space.ms }]}>
-        <WaveIllustration isCompact={isPlaneCompact} />
+        {hasIllustration && <WaveIllustration isCompact={isPlaneCompact} />}
         <AppText variant={isPlaneCompact ? 'subtitle' : 'headline'} isCentered>
           {title}
         </AppText>

@@ -65,17 +65,17 @@ export function NextStepHint(): ReactElement | null {
 const styles = StyleSheet.create({
   hint: {
     alignItems: 'center',
-    alignSelf: 'center',
     backgroundColor: applyOpacity(palette.background, opacities.backdrop),
     borderRadius: radii.surface,
     flexDirection: 'row',
     gap: space.sm,
-    maxWidth: '94%',
+    left: space.ms,
+    maxWidth: '92%',
     paddingHorizontal: space.ms,
     paddingVertical: space.sm,
     pointerEvents: 'none',
     position: 'absolute',
-    bottom: '5%',
+    top: space.ms,
   },
   text: { flexShrink: 1 },
 });

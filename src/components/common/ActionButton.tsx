@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Button } from 'react-native-paper';
 import Animated from 'react-native-reanimated';
 
 import { usePressSpring } from '@/hooks/usePressSpring';
+import { useScreenLayout } from '@/hooks/useScreenLayout';
 import { MAX_FONT_SCALE, palette, radii, sizes, space, textStyles } from '@/theme/tokens';
 
 import { Icon, type IconGlyph } from './Icon';
@@ -27,6 +28,9 @@ export function ActionButton({
   onPress,
 }: ActionButtonProps): ReactElement {
   const { pressStyle, setPressed } = usePressSpring();
+  const { isPanelNarrow } = useScreenLayout();
+  // Paper cuts a label that does not fit, so large text takes the icon's room in a narrow panel.
+  const hasIconRoom = useWindowDimensions().fontScale <= 1 || !isPanelNarrow;
   return (
     <Animated.View style={pressStyle}>
       <Button
@@ -34,7 +38,11 @@ export function ActionButton({
         mode={variant === 'primary' && !isDisabled ? 'contained' : 'outlined'}
         buttonColor={variant === 'primary' ? palette.accent : palette.card}
         textColor={variant === 'destructive' ? palette.destructive : palette.text}
-        icon={glyph && (({ color }) => <Icon glyph={glyph} size="sm" color={color} />)}
+        icon={
+          glyph && hasIconRoom
+            ? ({ color }) => <Icon glyph={glyph} size="sm" color={color} />
+            : undefined
+        }
         accessibilityLabel={accessibilityLabel}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         disabled={isDisabled}
@@ -54,6 +62,6 @@ export function ActionButton({
 const styles = StyleSheet.create({
   button: { borderColor: palette.track, borderRadius: radii.card, borderWidth: sizes.border },
   primary: { borderColor: palette.accent },
-  content: { minHeight: sizes.button - 2 * sizes.border, paddingHorizontal: space.sm },
+  content: { minHeight: sizes.button - 2 * sizes.border, paddingHorizontal: space.grid },
   label: textStyles.strong,
 });
