@@ -9,6 +9,8 @@ import { getPlaneSize } from './gestures';
 import { rasterizeDrawing } from './rasterizeDrawing';
 
 const FRAME_MS = 17;
+/** On a tablet, the canvas extends this many points beyond the plane. */
+const CANVAS_MARGIN = 26;
 
 /** Returns, for example, "1 trigger, 0 playheads". */
 export function getPlaneContents() {
@@ -20,7 +22,10 @@ export async function readPlaneColor(x, y) {
   await advanceClock(FRAME_MS);
   const [{ props }] = screen.UNSAFE_getAllByType(Picture);
   const size = getPlaneSize();
-  const getColor = rasterizeDrawing(size, (canvas) => canvas.drawPicture(props.picture.get()));
+  const getColor = rasterizeDrawing(size, (canvas) => {
+    canvas.translate(-CANVAS_MARGIN, -CANVAS_MARGIN);
+    canvas.drawPicture(props.picture.get());
+  });
   return getColor(x * size, y * size);
 }
 
