@@ -7,15 +7,22 @@ export const NOTE_STRIP_HEIGHT = 61;
 
 /** Below this height the rail's 13 buttons need two columns. */
 const MIN_SINGLE_RAIL_HEIGHT = 640;
-/** The top bar and the note strip are as wide as the plane, and need this much. */
+/** A window narrower than `minRegularWindowWidth` has the `narrow` rail. */
+const RAIL_WIDTHS = {
+  oneColumn: { narrow: 60, regular: 76, minRegularWindowWidth: 500 },
+  twoColumns: { narrow: 100, regular: 112, minRegularWindowWidth: 720 },
+} as const;
+/** The top bar and the note strip are as wide as the plane, and their content needs this width. */
 const MIN_PLANE_SIZE_WITH_BARS = 500;
 /** Twelve touch targets fit across a plane of this size. */
 const MIN_REGULAR_PLANE_SIZE = 12 * sizes.touchTarget + 2 * space.md;
 const MIN_TWO_COLUMN_PANEL_WIDTH = 640;
 const MIN_REGULAR_PANEL_WIDTH = 320;
+const MIN_SIDE_PANEL_WIDTH = 260;
+const MIN_SIDE_PANEL_WIDTH_WITH_BARS = 356;
 const MAX_SIDE_PANEL_WIDTH = 420;
 const STACKED_PANEL_HEIGHT_FRACTION = 0.38;
-/** The tallest panel that has a miniature, PITCH, takes this much without it. */
+/** The height of the sections of PITCH, the tallest panel that has a miniature. */
 const HEIGHT_ABOVE_MINIATURE = 440;
 const MIN_MINIATURE_SIZE = 200;
 
@@ -42,14 +49,14 @@ export interface ScreenLayout {
 type Arrangement = Pick<ScreenLayout, 'isStacked' | 'hasBars' | 'planeSize' | 'planeMargin'>;
 
 function computeRailWidth(width: number, isShort: boolean): number {
-  if (isShort) return width < 720 ? 100 : 112;
-  return width < 500 ? 60 : 76;
+  const widths = isShort ? RAIL_WIDTHS.twoColumns : RAIL_WIDTHS.oneColumn;
+  return width < widths.minRegularWindowWidth ? widths.narrow : widths.regular;
 }
 
 /** Puts the panel beside or under the center, whichever leaves the larger plane. */
 function arrangeCenter(contentWidth: number, height: number, hasBars: boolean): Arrangement {
   const planeMargin = hasBars ? space.md : space.sm;
-  const minPanelWidth = hasBars ? 356 : 260;
+  const minPanelWidth = hasBars ? MIN_SIDE_PANEL_WIDTH_WITH_BARS : MIN_SIDE_PANEL_WIDTH;
   const freeWidth = contentWidth - 2 * planeMargin;
   const freeHeight = height - (hasBars ? TOP_BAR_HEIGHT + NOTE_STRIP_HEIGHT : 2 * planeMargin);
 

@@ -81,6 +81,7 @@ export const textStyles = {
 
 export const MAX_FONT_SCALE = 1.3;
 
+/** In points. `ms` is the step between `sm` and `md`; `grid` separates the cells of a grid. */
 export const space = {
   xxs: 2,
   xs: 4,

@@ -17,7 +17,9 @@ interface WaveIllustrationProps {
   isCompact: boolean;
 }
 
+/** At font scale 1, a smaller plane fits only the text and the button. */
 const MIN_ILLUSTRATED_SIZE = 290;
+const ILLUSTRATION_SIZES = { regular: 184, compact: 96 } as const;
 const RINGS = [
   { radius: 30, opacity: 1 },
   { radius: 60, opacity: 0.65 },
@@ -25,7 +27,7 @@ const RINGS = [
 ];
 
 function WaveIllustration({ isCompact }: WaveIllustrationProps): ReactElement {
-  const size = isCompact ? 96 : 184;
+  const size = isCompact ? ILLUSTRATION_SIZES.compact : ILLUSTRATION_SIZES.regular;
   const badgeSize = isCompact ? 'sm' : 'md';
   return (
     <View style={{ height: size, marginBottom: isCompact ? 0 : space.lg, width: size }}>

@@ -9,6 +9,12 @@ import { opacities, palette } from '@/theme/tokens';
 
 import { DIAL_RADIUS } from './planeMetrics';
 
+/** Ticks at every 5 and every 30 degrees. Lengths are in plane units. */
+const TICK_RINGS = [
+  { tickCount: 72, length: 1 / 170, opacity: opacities.tint },
+  { tickCount: 12, length: 1 / 64, opacity: opacities.selected },
+];
+
 interface PlaneGuidesProps {
   size: number;
 }
@@ -20,7 +26,7 @@ function createGridPath(size: number, gridSize: number): string {
     .join('');
 }
 
-/** The parts of the timeplane that never move: the dial of ticks, and the grid while snap is on. */
+/** The parts of the timeplane that never move: the ring of ticks, and the grid while snap is on. */
 export const PlaneGuides = memo(function PlaneGuides({ size }: PlaneGuidesProps): ReactElement {
   const gridSize = usePreferencesStore((state) => (state.gridSnap ? state.gridSize : null));
   const ring = { size, radius: DIAL_RADIUS * size };
@@ -29,14 +35,13 @@ export const PlaneGuides = memo(function PlaneGuides({ size }: PlaneGuidesProps)
       {gridSize !== null && (
         <Path d={createGridPath(size, gridSize)} strokeOpacity={opacities.hairline} />
       )}
-      <Path
-        d={createTickPath({ ...ring, tickLength: size / 170, tickCount: 72 })}
-        strokeOpacity={opacities.tint}
-      />
-      <Path
-        d={createTickPath({ ...ring, tickLength: size / 64, tickCount: 12 })}
-        strokeOpacity={opacities.selected}
-      />
+      {TICK_RINGS.map(({ tickCount, length, opacity }) => (
+        <Path
+          key={tickCount}
+          d={createTickPath({ ...ring, tickLength: length * size, tickCount })}
+          strokeOpacity={opacity}
+        />
+      ))}
     </Svg>
   );
 });

@@ -3,6 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { space } from '@/theme/tokens';
 
+const MIN_BUTTON_WIDTH = 96;
+
 interface ButtonRowProps {
   children: ReactNode;
 }
@@ -18,5 +20,5 @@ export function ButtonRow({ children }: ButtonRowProps): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  cell: { flexGrow: 1, minWidth: 96 },
+  cell: { flexGrow: 1, minWidth: MIN_BUTTON_WIDTH },
 });

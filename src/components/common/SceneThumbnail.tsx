@@ -4,7 +4,7 @@ import { Path, Svg } from 'react-native-svg';
 
 import { getLayer } from '@/core/geometry/layer';
 import { clampToPlane, type Point, rotatePoint } from '@/core/geometry/plane';
-import { clamp } from '@/core/math';
+import { clampToRange } from '@/core/math';
 import type { Geometry } from '@/core/scene';
 import { getTriggerColor } from '@/theme/colors';
 import { opacities, palette, radii } from '@/theme/tokens';
@@ -16,6 +16,9 @@ const VIEW_BOX = '-6 -6 112 112';
 const ORIGIN_RING = 'm-8 0a8 8 0 1 0 16 0a8 8 0 1 0-16 0';
 /** With a round line cap, a short segment draws a dot. */
 const DOT = 'h.1';
+/** Dots shrink with their count, so that together they have the area of one dot this wide. */
+const COMBINED_DOT_DIAMETER = 40;
+const DOT_DIAMETER_RANGE = { min: 3.5, max: 8 };
 
 interface SceneThumbnailProps {
   geometry: Geometry;
@@ -41,7 +44,10 @@ export const SceneThumbnail = memo(function SceneThumbnail({
   geometry,
   size,
 }: SceneThumbnailProps): ReactElement {
-  const dotDiameter = clamp(40 / Math.sqrt(geometry.triggers.length), 3.5, 8);
+  const dotDiameter = clampToRange(
+    COMBINED_DOT_DIAMETER / Math.sqrt(geometry.triggers.length),
+    DOT_DIAMETER_RANGE
+  );
   const ringPath = geometry.playheads.map((origin) => formatMoveCommand(origin) + ORIGIN_RING);
   return (
     <PlaneSurface size={size} borderRadius={radii.chip}>

@@ -6,6 +6,8 @@ import { badgeSizes, palette, radii, space, typeColors } from '@/theme/tokens';
 
 import { AppText } from './AppText';
 
+const FONT_SIZE_PER_DIAMETER = 0.4;
+
 interface TypeBadgeProps {
   type: TriggerType;
   size: keyof typeof badgeSizes;
@@ -29,7 +31,7 @@ export function TypeBadge({ type, size, isHollow = false }: TypeBadgeProps): Rea
         variant="subtitle"
         color={isHollow ? color : palette.textOnColor}
         allowFontScaling={false}
-        style={{ fontSize: Math.round(diameter * 0.4), lineHeight: diameter }}
+        style={{ fontSize: Math.round(diameter * FONT_SIZE_PER_DIAMETER), lineHeight: diameter }}
       >
         {type}
       </AppText>
