@@ -7,7 +7,7 @@ import { createIntegerSequence } from '@/core/math';
 import { usePreferencesStore } from '@/stores/preferencesStore';
 import { opacities, palette } from '@/theme/tokens';
 
-import { DIAL_RADIUS } from './planeMetrics';
+import { TICK_RING_RADIUS } from './planeMetrics';
 
 /** Ticks at every 5 and every 30 degrees. Lengths are in plane units. */
 const TICK_RINGS = [
@@ -29,7 +29,7 @@ function createGridPath(size: number, gridSize: number): string {
 /** The parts of the timeplane that never move: the ring of ticks, and the grid while snap is on. */
 export const PlaneGuides = memo(function PlaneGuides({ size }: PlaneGuidesProps): ReactElement {
   const gridSize = usePreferencesStore((state) => (state.gridSnap ? state.gridSize : null));
-  const ring = { size, radius: DIAL_RADIUS * size };
+  const ring = { size, radius: TICK_RING_RADIUS * size };
   return (
     <Svg width={size} height={size} stroke={palette.text} style={StyleSheet.absoluteFill}>
       {gridSize !== null && (

@@ -2,11 +2,11 @@ import type { LayerId } from '@/core/geometry/layer';
 import { getPointAtBearing } from '@/core/geometry/plane';
 import { findDueKeyframe } from '@/playback/keyframes';
 
-import { DIAL_RADIUS, getHandlePoint, HANDLE_RADIUS } from '../planeMetrics';
+import { TICK_RING_RADIUS, getHandlePoint, HANDLE_RADIUS } from '../planeMetrics';
 import { type Frame, toCanvasPoint } from './frame';
-import { configurePaint, drawCenteredLabel } from './painting';
+import { configurePaint, drawCenteredLabel, TOP_ARC_ANGLE_DEG } from './painting';
 
-/** A handle trails the arc that its layer turns in this time. */
+/** The arc behind a handle spans the angle that its layer turns in this time. */
 const HANDLE_TRAIL_MS = 1200;
 
 export function drawLayerMarker(frame: Frame, layer: LayerId): void {
@@ -14,7 +14,7 @@ export function drawLayerMarker(frame: Frame, layer: LayerId): void {
   const { paints, colors, triggerRadius } = frame.resources;
   const markerRadius = triggerRadius / 4;
   const inset = layer === 'B' ? (3 * markerRadius) / frame.size : 0;
-  const point = getPointAtBearing(frame.anglesDeg[layer], DIAL_RADIUS - inset);
+  const point = getPointAtBearing(frame.anglesDeg[layer], TICK_RING_RADIUS - inset);
   const { x, y } = toCanvasPoint(frame, point);
   frame.canvas.drawCircle(x, y, markerRadius, configurePaint(paints.fill, colors[layer], 0.9));
 }
@@ -32,8 +32,8 @@ export function drawLayerHandle(frame: Frame, layer: LayerId): void {
   const arcBounds = { x: arcInset, y: arcInset, width: arcDiameter, height: arcDiameter };
   const { speedPerMs } = findDueKeyframe(frame.tracks.layers[layer], frame.timeMs);
   const arcPaint = configurePaint(paints.stroke, color, 0.5, 3);
-  // Skia measures arcs from 3 o'clock.
-  canvas.drawArc(arcBounds, angleDeg - 90, -speedPerMs * HANDLE_TRAIL_MS, false, arcPaint);
+  const sweepDeg = -speedPerMs * HANDLE_TRAIL_MS;
+  canvas.drawArc(arcBounds, TOP_ARC_ANGLE_DEG + angleDeg, sweepDeg, false, arcPaint);
 
   const { x, y } = center;
   canvas.drawCircle(x, y, HANDLE_RADIUS, configurePaint(paints.fill, colors.background, 1));

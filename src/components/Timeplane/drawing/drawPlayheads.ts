@@ -11,10 +11,16 @@ import { configurePaint } from './painting';
 
 /** In plane units. */
 const TRAIL_WIDTH = 0.1;
-/** With more playheads than this, trails narrow so that they do not flood the plane. */
+/** With more playheads than this, trails narrow in proportion, which limits their overlap. */
 const FULL_TRAIL_PLAYHEAD_COUNT = 5;
 const OPACITY_DROP_AT_REACH = 0.72;
+/** The circles of an origin, as multiples of the trigger radius. */
+const ORIGIN_RADIUS_FACTORS = { dot: 0.42, ring: 0.77, loopRing: 1.15, halo: 1.6 } as const;
 const PULSE_PERIOD_MS = 600;
+/** In each period, the pulse of a waiting origin grows by this many trigger radii. */
+const PULSE_GROWTH_FACTOR = 1.4;
+/** With Reduce Motion, the pulse is fixed at this phase (0-1). */
+const STATIC_PULSE_PHASE = 0.4;
 
 function findWaveKeyframe(frame: Frame, playhead: Playhead): WaveKeyframe | undefined {
   'worklet';
@@ -65,8 +71,8 @@ export function drawOrigin(frame: Frame, playhead: Playhead): void {
   const { paints, colors, triggerRadius } = resources;
   const { x, y } = locatePlayhead(frame, playhead);
   const state = findWaveKeyframe(frame, playhead)?.state;
-  const dotRadius = triggerRadius * 0.42;
-  const ringRadius = triggerRadius * 0.77;
+  const dotRadius = triggerRadius * ORIGIN_RADIUS_FACTORS.dot;
+  const ringRadius = triggerRadius * ORIGIN_RADIUS_FACTORS.ring;
 
   if (state === 'idle') {
     canvas.drawCircle(x, y, ringRadius, configurePaint(paints.stroke, colors.idle, 0.6, 1.5));
@@ -74,15 +80,16 @@ export function drawOrigin(frame: Frame, playhead: Playhead): void {
     return;
   }
   if (state === 'waiting') {
-    const phase = frame.isMotionReduced ? 0.4 : (frame.timeMs / PULSE_PERIOD_MS) % 1;
+    const phase = frame.isMotionReduced ? STATIC_PULSE_PHASE : (frame.timeMs / PULSE_PERIOD_MS) % 1;
     const pulsePaint = configurePaint(paints.fill, colors.wave, 0.6 * (1 - phase));
-    canvas.drawCircle(x, y, triggerRadius * (1 + 1.4 * phase), pulsePaint);
+    canvas.drawCircle(x, y, triggerRadius * (1 + PULSE_GROWTH_FACTOR * phase), pulsePaint);
   }
-  canvas.drawCircle(x, y, triggerRadius * 1.6, configurePaint(paints.fill, colors.accent, 0.14));
+  const haloPaint = configurePaint(paints.fill, colors.accent, 0.14);
+  canvas.drawCircle(x, y, triggerRadius * ORIGIN_RADIUS_FACTORS.halo, haloPaint);
   canvas.drawCircle(x, y, ringRadius, configurePaint(paints.stroke, colors.accent, 1, 2));
   if (playhead.looping) {
     const loopPaint = configurePaint(paints.stroke, colors.accent, 0.9, 1.25);
-    canvas.drawCircle(x, y, triggerRadius * 1.15, loopPaint);
+    canvas.drawCircle(x, y, triggerRadius * ORIGIN_RADIUS_FACTORS.loopRing, loopPaint);
   }
   canvas.drawCircle(x, y, dotRadius, configurePaint(paints.fill, colors.white, 1));
 }

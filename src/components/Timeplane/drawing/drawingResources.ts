@@ -17,8 +17,11 @@ import { layerColors, palette } from '@/theme/tokens';
 
 import { createSpriteAtlas, type SpriteAtlas } from './spriteAtlas';
 
-/** Keeps a sprite sharp while it swells, and between pixels. */
+/** Keeps a sprite sharp while a hit scales it up, and at subpixel positions. */
 const SPRITE_OVERSAMPLING = 1.5;
+/** The lengths of a dash and of a gap, in points. */
+const DASH_INTERVALS = [3, 7];
+const TRAIL_OPACITIES = [0, 0.07, 0.26];
 
 /** The Skia objects that every frame of one canvas reuses. */
 export interface DrawingResources {
@@ -46,7 +49,7 @@ export function createDrawingResources(
   font: SkFont | null
 ): DrawingResources {
   const dashed = createStrokePaint();
-  dashed.setPathEffect(Skia.PathEffect.MakeDash([3, 7]));
+  dashed.setPathEffect(Skia.PathEffect.MakeDash(DASH_INTERVALS));
   return {
     triggerRadius,
     font,
@@ -69,7 +72,7 @@ export function createDrawingResources(
       A: Skia.Color(layerColors.A),
       B: Skia.Color(layerColors.B),
     },
-    trailColors: [0, 0.07, 0.26].map((opacity) =>
+    trailColors: TRAIL_OPACITIES.map((opacity) =>
       Skia.Color(applyOpacity(palette.accentBright, opacity))
     ),
   };

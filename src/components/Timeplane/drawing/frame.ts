@@ -10,6 +10,9 @@ import type { TouchState } from '@/stores/touchStore';
 
 import type { DrawingResources } from './drawingResources';
 
+/** A trigger within this many plane units outside the square counts as on its edge. */
+const EDGE_TOLERANCE = 0.001;
+
 /** Everything that one drawn frame depends on. */
 export interface Frame extends TouchState {
   readonly canvas: SkCanvas;
@@ -53,6 +56,6 @@ export function locateTrigger(frame: Frame, trigger: Trigger): Point & { isPinne
   const point =
     frame.dragPoints[trigger.id] ?? rotatePoint(trigger, frame.anglesDeg[trigger.layer]);
   const { x, y } = clampToPlane(point);
-  const isPinned = Math.abs(x - point.x) + Math.abs(y - point.y) > 0.001;
+  const isPinned = Math.abs(x - point.x) + Math.abs(y - point.y) > EDGE_TOLERANCE;
   return { x: x * frame.size, y: y * frame.size, isPinned };
 }

@@ -2,6 +2,9 @@ import { type SkCanvas, type SkColor, type SkFont, type SkPaint } from '@shopify
 
 import type { Point } from '@/core/geometry/plane';
 
+/** Skia measures arcs from 3 o'clock, so bearing 0 is at this arc angle. */
+export const TOP_ARC_ANGLE_DEG = -90;
+
 /** Inter's capitals are this fraction of the font size tall. */
 const CAP_HEIGHT_RATIO = 0.727;
 

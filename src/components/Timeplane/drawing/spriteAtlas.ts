@@ -16,9 +16,18 @@ import { palette } from '@/theme/tokens';
 
 import { drawCenteredLabel } from './painting';
 
+/** The side of an atlas cell, in trigger radii. */
+export const RADII_PER_CELL = 4;
+/** The side of the halo sprite, in cells. */
+export const HALO_CELL_SPAN = 2;
+
 /** Sprites are drawn for a trigger of this radius, and scaled to the size on screen. */
 const SPRITE_RADIUS = 13;
-const CELL_SIZE = 4 * SPRITE_RADIUS;
+const CELL_SIZE = RADII_PER_CELL * SPRITE_RADIUS;
+const HALO_RING_RADIUS = 1.8 * SPRITE_RADIUS;
+const OUTLINE_WIDTH = 1.5;
+/** The side of a T's diamond, in trigger radii. */
+const DIAMOND_SIDE_FACTOR = 1.85;
 const ORIGIN = { x: 0, y: 0 };
 
 interface TriggerSprites {
@@ -28,13 +37,13 @@ interface TriggerSprites {
   readonly rgb: readonly number[];
 }
 
-/** One image with every look of a trigger, so that all triggers take one draw call. */
+/** One image with every variant of a trigger, so that all triggers take one draw call. */
 export interface SpriteAtlas {
   readonly image: SkImage;
-  /** The side of a trigger sprite in pixels, which is twice the trigger's diameter. */
+  /** The side of a cell, which holds one trigger sprite. */
   readonly cellPixels: number;
   readonly triggers: PerLayer<Record<TriggerType, TriggerSprites>>;
-  /** White, to be tinted when drawn. Its side is two cells. */
+  /** White, to be tinted when drawn. */
   readonly halo: SkRect;
 }
 
@@ -59,7 +68,7 @@ function drawShape(canvas: SkCanvas, type: TriggerType, paint: SkPaint): void {
     canvas.drawCircle(0, 0, radius, paint);
     return;
   }
-  const side = radius * 1.85;
+  const side = radius * DIAMOND_SIDE_FACTOR;
   canvas.save();
   canvas.rotate(45, 0, 0);
   canvas.drawRRect(Skia.RRectXY(Skia.XYWHRect(-side / 2, -side / 2, side, side), 4, 4), paint);
@@ -74,7 +83,7 @@ function drawTriggerSprite(
   const color = getTriggerColor(trigger);
   if (trigger.muted) {
     drawShape(canvas, trigger.type, createPaint(applyOpacity(palette.background, 0.55)));
-    drawShape(canvas, trigger.type, createPaint(color, 1.5));
+    drawShape(canvas, trigger.type, createPaint(color, OUTLINE_WIDTH));
   } else {
     drawGlow(canvas, color, CELL_SIZE / 2 - 1, [0.5, 0.24, 0]);
     drawShape(canvas, trigger.type, createPaint(color));
@@ -85,13 +94,18 @@ function drawTriggerSprite(
 
 function drawHaloSprite(canvas: SkCanvas): void {
   drawGlow(canvas, palette.text, CELL_SIZE - 1, [0.85, 0.5, 0.2, 0]);
-  canvas.drawCircle(0, 0, SPRITE_RADIUS * 1.8, createPaint(applyOpacity(palette.text, 0.8), 1.5));
+  canvas.drawCircle(
+    0,
+    0,
+    HALO_RING_RADIUS,
+    createPaint(applyOpacity(palette.text, 0.8), OUTLINE_WIDTH)
+  );
 }
 
 /** Renders the sprites for triggers whose radius is `radiusPixels`. Without `font`, no labels. */
 export function createSpriteAtlas(radiusPixels: number, font: SkFont | null): SpriteAtlas {
-  const cellPixels = Math.ceil(4 * radiusPixels);
-  const width = (TRIGGER_TYPES.length + 2) * cellPixels;
+  const cellPixels = Math.ceil(RADII_PER_CELL * radiusPixels);
+  const width = (TRIGGER_TYPES.length + HALO_CELL_SPAN) * cellPixels;
   const height = 2 * LAYER_IDS.length * cellPixels;
   // A raster surface, because its snapshot can be drawn on any thread.
   const surface = Skia.Surface.Make(width, height);
@@ -120,7 +134,7 @@ export function createSpriteAtlas(radiusPixels: number, font: SkFont | null): Sp
     });
     return Object.fromEntries(entries) as Record<TriggerType, TriggerSprites>;
   });
-  const halo = addSprite(TRIGGER_TYPES.length, 0, 2, () => drawHaloSprite(canvas));
+  const halo = addSprite(TRIGGER_TYPES.length, 0, HALO_CELL_SPAN, () => drawHaloSprite(canvas));
 
   return { image: surface.makeImageSnapshot(), cellPixels, triggers, halo };
 }
