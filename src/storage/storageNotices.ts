@@ -1,12 +1,12 @@
+import { formatList } from '@/core/formatList';
 import { postNotice } from '@/stores/noticeStore';
 import type { PresetSlot } from '@/stores/presetStore';
 
 import type { LiveRow } from './liveRows';
 
-/** Returns, for example, "plane, pitches and settings". Hermes lacks `Intl.ListFormat`. */
+/** Returns, for example, "plane, pitches and settings". */
 function formatLabels(rows: readonly LiveRow[]): string {
-  const labels = rows.map((row) => row.label);
-  return labels.length === 1 ? labels[0] : `${labels.slice(0, -1).join(', ')} and ${labels.at(-1)}`;
+  return formatList(rows.map((row) => row.label));
 }
 
 /** Posts one notice for all of `rows` that could not be loaded, if there are any. */

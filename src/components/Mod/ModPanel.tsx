@@ -5,6 +5,7 @@ import { InfoRow } from '@/components/common/ListRow';
 import { PanelHeader } from '@/components/common/PanelHeader';
 import { Section } from '@/components/common/Section';
 import { StatusDot } from '@/components/common/StatusDot';
+import { formatList } from '@/core/formatList';
 import { resetModValues } from '@/stores/preferencesStore';
 import { palette } from '@/theme/tokens';
 
@@ -13,7 +14,7 @@ import { useChannelsInUse } from './useChannelsInUse';
 function describeChannels(channels: readonly number[]): string {
   if (channels.length === 0) return 'No channel is in use';
   if (channels.length === 1) return `Channel ${channels[0]} is in use`;
-  return `Channels ${channels.slice(0, -1).join(', ')} and ${channels.at(-1)} are in use`;
+  return `Channels ${formatList(channels)} are in use`;
 }
 
 export function ModPanel(): ReactElement {

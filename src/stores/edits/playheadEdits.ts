@@ -1,10 +1,10 @@
 import type { Point } from '@/core/geometry/plane';
 import { MAX_PLAYHEAD_COUNT, type Playhead } from '@/core/geometry/playhead';
 import { commitEdit } from '@/stores/historyStore';
-import { postNotice } from '@/stores/noticeStore';
 import { usePreferencesStore } from '@/stores/preferencesStore';
 import { useSceneStore } from '@/stores/sceneStore';
 
+import { reportLimitReached } from './limitNotice';
 import { createObjectId } from './objectIds';
 import { updateMatchingItems } from './updateMatchingItems';
 
@@ -12,11 +12,7 @@ import { updateMatchingItems } from './updateMatchingItems';
 export function addPlayhead(origin: Point, { looping }: Pick<Playhead, 'looping'>): boolean {
   const { playheads } = useSceneStore.getState();
   if (playheads.length >= MAX_PLAYHEAD_COUNT) {
-    postNotice({
-      kind: 'warning',
-      title: 'Limit reached',
-      detail: `${MAX_PLAYHEAD_COUNT} playheads at most. Delete some in EDIT.`,
-    });
+    reportLimitReached(MAX_PLAYHEAD_COUNT, 'playheads');
     return false;
   }
 

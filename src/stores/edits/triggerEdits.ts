@@ -2,10 +2,10 @@ import type { LayerId, PerLayer } from '@/core/geometry/layer';
 import { type Point, rotatePoint } from '@/core/geometry/plane';
 import { getNextNoteType, MAX_TRIGGER_COUNT, type Trigger } from '@/core/geometry/trigger';
 import { commitEdit } from '@/stores/historyStore';
-import { postNotice } from '@/stores/noticeStore';
 import { updatePreferences, usePreferencesStore } from '@/stores/preferencesStore';
 import { useSceneStore } from '@/stores/sceneStore';
 
+import { reportLimitReached } from './limitNotice';
 import { createObjectId } from './objectIds';
 import { updateMatchingItems } from './updateMatchingItems';
 
@@ -16,11 +16,7 @@ import { updateMatchingItems } from './updateMatchingItems';
 export function addTrigger(screenPoint: Point, anglesDeg: PerLayer<number>): boolean {
   const { triggers } = useSceneStore.getState();
   if (triggers.length >= MAX_TRIGGER_COUNT) {
-    postNotice({
-      kind: 'warning',
-      title: 'Limit reached',
-      detail: `${MAX_TRIGGER_COUNT} triggers at most. Delete some in EDIT.`,
-    });
+    reportLimitReached(MAX_TRIGGER_COUNT, 'triggers');
     return false;
   }
 

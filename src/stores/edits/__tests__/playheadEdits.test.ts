@@ -24,7 +24,9 @@ test('a new playhead takes the current options', () => {
 test('a playhead is refused after 16, with "Limit reached"', () => {
   expect(addPlayheads(17).slice(-2)).toEqual([true, false]);
   expect(getPlayheads()).toHaveLength(16);
-  expect(takePendingNotices()).toMatchObject([{ title: 'Limit reached' }]);
+  expect(takePendingNotices()).toMatchObject([
+    { title: 'Limit reached', detail: '16 playheads at most. Delete some in EDIT.' },
+  ]);
 });
 
 test('an update changes only its playhead', () => {

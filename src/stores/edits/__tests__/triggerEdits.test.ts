@@ -62,7 +62,9 @@ describe('placing a trigger', () => {
   test('is refused after 256, with "Limit reached"', () => {
     expect(addTriggers(257).slice(-2)).toEqual([true, false]);
     expect(new Set(getFieldValues('id')).size).toBe(256);
-    expect(takePendingNotices()).toMatchObject([{ title: 'Limit reached' }]);
+    expect(takePendingNotices()).toMatchObject([
+      { title: 'Limit reached', detail: '256 triggers at most. Delete some in EDIT.' },
+    ]);
   });
 });
 
