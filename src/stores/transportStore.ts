@@ -1,5 +1,7 @@
 import { create } from 'zustand';
 
+import type { Playhead } from '@/core/geometry/playhead';
+
 /** Written by the scheduler alone. */
 interface TransportState {
   readonly isRunning: boolean;
@@ -14,3 +16,11 @@ export const useTransportStore = create<TransportState>(() => ({
   hasRunScene: false,
   finishedPlayheadIds: [],
 }));
+
+/** A one-shot that was changed to a loop while stopped stays in `finishedIds` until the next Run. */
+export function isFinishedOneShot(
+  { id, looping }: Playhead,
+  finishedIds: readonly string[]
+): boolean {
+  return !looping && finishedIds.includes(id);
+}

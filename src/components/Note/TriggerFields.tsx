@@ -14,8 +14,6 @@ import {
   type TriggerOptions,
   type TriggerType,
 } from '@/core/geometry/trigger';
-import { formatPitch } from '@/core/pitch/pitchNames';
-import { isPitchInRange } from '@/core/pitch/pitchTable';
 import { useScreenLayout } from '@/hooks/useScreenLayout';
 import { useTypePitches } from '@/hooks/useTypePitches';
 import { layerColors } from '@/theme/tokens';
@@ -38,10 +36,7 @@ export function TriggerFields({
   children,
 }: TriggerFieldsProps): ReactElement {
   const { isPanelNarrow } = useScreenLayout();
-  const captions = [
-    ...useTypePitches().map(({ pitch }) => (isPitchInRange(pitch) ? formatPitch(pitch) : 'None')),
-    'Restart',
-  ];
+  const captions = [...useTypePitches().map(({ pitchName }) => pitchName ?? 'None'), 'Restart'];
   return (
     <>
       <Section label="Type">

@@ -4,8 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { formatSigned } from '@/components/common/formatting';
 import { Icon } from '@/components/common/Icon';
-import { formatPitch } from '@/core/pitch/pitchNames';
-import { isPitchInRange } from '@/core/pitch/pitchTable';
 import { useScreenLayout } from '@/hooks/useScreenLayout';
 import type { TypePitch } from '@/hooks/useTypePitches';
 import { palette, space } from '@/theme/tokens';
@@ -16,29 +14,33 @@ function describeRangeWarning(outOfRangeOctave: number): string {
   return `too ${direction} at octave ${formatSigned(outOfRangeOctave)}`;
 }
 
-export function PitchReadout({ type, pitch, outOfRangeOctave }: TypePitch): ReactElement {
+export function PitchReadout({
+  type,
+  pitch,
+  pitchName,
+  outOfRangeOctave,
+}: TypePitch): ReactElement {
   const { isPlaneCompact } = useScreenLayout();
-  const name = isPitchInRange(pitch) ? formatPitch(pitch) : null;
   const warning = outOfRangeOctave === null ? null : describeRangeWarning(outOfRangeOctave);
-  const description = [name, pitch, warning].filter((part) => part !== null).join(', ');
-  // A compact row has no height to spare for larger text.
+  const description = [pitchName, pitch, warning].filter((part) => part !== null).join(', ');
+  // A compact row is too short for scaled text.
   const allowFontScaling = !isPlaneCompact;
   return (
     <View accessible aria-label={`Type ${type} note: ${description}`} style={styles.readout}>
-      {name ? (
+      {pitchName ? (
         <AppText
           variant={isPlaneCompact ? 'value' : 'valueLarge'}
           allowFontScaling={allowFontScaling}
           numberOfLines={1}
           adjustsFontSizeToFit
         >
-          {name}
+          {pitchName}
         </AppText>
       ) : (
         <Icon glyph="alert" size={isPlaneCompact ? 'sm' : 'lg'} color={palette.warning} />
       )}
       <View style={styles.detail}>
-        {name && warning && isPlaneCompact && (
+        {pitchName && warning && isPlaneCompact && (
           <Icon glyph="alert" size="xs" color={palette.warning} />
         )}
         <AppText

@@ -7,7 +7,7 @@ import { MAX_PLAYHEAD_COUNT } from '@/core/geometry/playhead';
 import { clearFinishedPlayheads } from '@/stores/edits/deletionEdits';
 import { updatePreferences, usePreferencesStore } from '@/stores/preferencesStore';
 import { useSceneStore } from '@/stores/sceneStore';
-import { useTransportStore } from '@/stores/transportStore';
+import { isFinishedOneShot, useTransportStore } from '@/stores/transportStore';
 
 import { PlayheadFields } from './PlayheadFields';
 import { RateSection } from './RateSection';
@@ -26,7 +26,7 @@ function PlayHeader(): ReactElement {
 function ClearFinishedSection(): ReactElement | null {
   const finishedIds = useTransportStore((state) => state.finishedPlayheadIds);
   const hasFinished = useSceneStore((state) =>
-    state.playheads.some(({ id, looping }) => !looping && finishedIds.includes(id))
+    state.playheads.some((playhead) => isFinishedOneShot(playhead, finishedIds))
   );
   if (!hasFinished) return null;
   return (

@@ -5,13 +5,15 @@ import type { Point } from '@/core/geometry/plane';
 import { addPlayhead } from '@/stores/edits/playheadEdits';
 import { useSceneStore } from '@/stores/sceneStore';
 import { addLongPress, removeLongPress } from '@/stores/touchStore';
-import { useTransportStore } from '@/stores/transportStore';
+import { isFinishedOneShot, useTransportStore } from '@/stores/transportStore';
 
 function pickFinishedPlayhead(point: Point, touchRadius: number): string | undefined {
   const { isRunning, finishedPlayheadIds } = useTransportStore.getState();
   if (!isRunning) return undefined;
   const { playheads } = useSceneStore.getState();
-  const finishedPlayheads = playheads.filter(({ id }) => finishedPlayheadIds.includes(id));
+  const finishedPlayheads = playheads.filter((playhead) =>
+    isFinishedOneShot(playhead, finishedPlayheadIds)
+  );
   return pickTargets(finishedPlayheads, point, touchRadius).at(0);
 }
 

@@ -5,7 +5,7 @@ import { Grid } from '@/components/common/Grid';
 import { Stepper } from '@/components/common/Stepper';
 import { createIntegerSequence } from '@/core/math';
 import { getOctaveNumber } from '@/core/pitch/pitchNames';
-import { isPitchInRange, PITCH_RANGE, SEMITONES_PER_OCTAVE } from '@/core/pitch/pitchTable';
+import { isPitchInRange, PITCH_COUNT, SEMITONES_PER_OCTAVE } from '@/core/pitch/pitchTable';
 import { useScreenLayout } from '@/hooks/useScreenLayout';
 import { useTypePitches } from '@/hooks/useTypePitches';
 import { transposeRoot } from '@/stores/edits/pitchEdits';
@@ -15,7 +15,7 @@ import { space } from '@/theme/tokens';
 
 import { RootKey } from './RootKey';
 
-const ALL_PITCHES = createIntegerSequence(PITCH_RANGE.max + 1);
+const ALL_PITCHES = createIntegerSequence(PITCH_COUNT);
 
 /** One row per octave, the lowest at the bottom. */
 function FullPicker({ root }: { root: number }): ReactElement {

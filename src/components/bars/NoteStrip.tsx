@@ -5,8 +5,6 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
 import { TypeBadge } from '@/components/common/TypeBadge';
-import { formatPitch } from '@/core/pitch/pitchNames';
-import { isPitchInRange } from '@/core/pitch/pitchTable';
 import { usePlaybackAnimation } from '@/hooks/usePlaybackAnimation';
 import { type TypePitch, useTypePitches } from '@/hooks/useTypePitches';
 import { createSelectedStyle } from '@/theme/colors';
@@ -14,10 +12,10 @@ import { NOTE_STRIP_HEIGHT } from '@/theme/screenLayout';
 import { surfaces } from '@/theme/surfaces';
 import { palette, sizes, space, typeColors } from '@/theme/tokens';
 
-function NoteLight({ type, pitch }: TypePitch): ReactElement {
+function NoteLight({ type, pitchName }: TypePitch): ReactElement {
   const { typeLevels } = usePlaybackAnimation();
   const litStyle = useAnimatedStyle(() => ({ opacity: typeLevels.get()[type] ?? 0 }));
-  const pitchName = isPitchInRange(pitch) ? formatPitch(pitch) : null;
+
   return (
     <View accessible aria-label={`${type} plays ${pitchName ?? 'nothing'}`} style={styles.light}>
       <View style={[surfaces.card, styles.background]} />

@@ -2,7 +2,8 @@ import type { Range } from '@/core/math';
 
 import { getScaleSteps, type ScalePattern, sumScaleSteps } from './scales';
 
-export const PITCH_RANGE: Range = { min: 0, max: 127 };
+export const PITCH_COUNT = 128;
+export const PITCH_RANGE: Range = { min: 0, max: PITCH_COUNT - 1 };
 export const SEMITONES_PER_OCTAVE = 12;
 
 /** An interval's `oct` and `semi` are each the sum of their active columns. */

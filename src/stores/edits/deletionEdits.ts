@@ -1,7 +1,7 @@
 import { commitEdit } from '@/stores/historyStore';
 import { postNotice } from '@/stores/noticeStore';
 import { type SceneChanges, useSceneStore } from '@/stores/sceneStore';
-import { useTransportStore } from '@/stores/transportStore';
+import { isFinishedOneShot, useTransportStore } from '@/stores/transportStore';
 
 function commitDeletion(changes: SceneChanges, noticeTitle: string): void {
   commitEdit(changes);
@@ -22,7 +22,7 @@ export function clearFinishedPlayheads(): void {
   const finishedIds = useTransportStore.getState().finishedPlayheadIds;
   const playheads = useSceneStore
     .getState()
-    .playheads.filter(({ id, looping }) => looping || !finishedIds.includes(id));
+    .playheads.filter((playhead) => !isFinishedOneShot(playhead, finishedIds));
   commitDeletion({ playheads }, 'Finished playheads cleared');
 }
 
