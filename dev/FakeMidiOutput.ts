@@ -1,4 +1,4 @@
-import { STATUS, type TimedMessage } from '@/midi/messages';
+import { STATUS_BYTES, type TimedMessage } from '@/midi/messages';
 import type {
   MidiBytes,
   MidiErrorCode,
@@ -98,7 +98,10 @@ export class FakeMidiOutput implements MidiOutput {
   }
 
   allNotesOff(channel: number, timestampMs: number): void {
-    this.send([STATUS.controlChange | (channel - 1), ALL_NOTES_OFF_CONTROLLER, 0], timestampMs);
+    this.send(
+      [STATUS_BYTES.controlChange | (channel - 1), ALL_NOTES_OFF_CONTROLLER, 0],
+      timestampMs
+    );
   }
 
   addListener<Name extends keyof MidiOutputEvents>(

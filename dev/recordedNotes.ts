@@ -1,4 +1,4 @@
-import { STATUS } from '@/midi/messages';
+import { STATUS_BYTES } from '@/midi/messages';
 
 import type { RecordedMessage } from './FakeMidiOutput';
 
@@ -34,10 +34,13 @@ function decodeChannelMessage({ outputId, timestampMs, bytes }: RecordedMessage)
 /** Returns the note-ons and note-offs in the order sent. */
 export function getSentNoteMessages({ messages }: Recording): NoteMessage[] {
   return messages
-    .filter((message) => hasStatus(message, STATUS.noteOn) || hasStatus(message, STATUS.noteOff))
+    .filter(
+      (message) =>
+        hasStatus(message, STATUS_BYTES.noteOn) || hasStatus(message, STATUS_BYTES.noteOff)
+    )
     .map((message) => ({
       ...decodeChannelMessage(message),
-      kind: hasStatus(message, STATUS.noteOn) ? 'on' : 'off',
+      kind: hasStatus(message, STATUS_BYTES.noteOn) ? 'on' : 'off',
       pitch: message.bytes[1],
       velocity: message.bytes[2],
     }));
@@ -80,7 +83,7 @@ export function getSentControlChanges(
   controller: number
 ): ControlChange[] {
   return messages
-    .filter((message) => hasStatus(message, STATUS.controlChange))
+    .filter((message) => hasStatus(message, STATUS_BYTES.controlChange))
     .filter(({ bytes }) => bytes[1] === controller)
     .map((message) => ({ ...decodeChannelMessage(message), value: message.bytes[2] }));
 }

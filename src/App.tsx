@@ -36,7 +36,7 @@ function LoadedApp(): ReactElement {
 
   function handleCrash(): void {
     engine.scheduler.stopPlayback();
-    void storage.saveNow();
+    void storage.saveChanges();
   }
 
   // Dialogs get a portal host of their own, so that the error boundary covers them too.

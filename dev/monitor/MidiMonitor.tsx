@@ -1,4 +1,3 @@
-
 import { AppText } from '@/components/common/AppText';
 import { createSelectedStyle } from '@/theme/colors';
 import { surfaces } from '@/theme/surfaces';
@@ -54,7 +53,7 @@ function MessageLog(): ReactElement {
   );
 }
 
-function SwitchBoard(): ReactElement {
+function FaultSwitchList(): ReactElement {
   const states = usePolledList(readSwitchStates);
   return (
     <View style={styles.switches}>
@@ -81,7 +80,7 @@ export function MidiMonitor(): ReactElement {
       {isOpen && (
         <View style={[surfaces.card, styles.monitor]}>
           <MessageLog />
-          <SwitchBoard />
+          <FaultSwitchList />
         </View>
       )}
       <Pressable

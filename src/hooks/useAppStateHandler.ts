@@ -10,7 +10,7 @@ export function useAppStateHandler(): void {
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (status) => {
       if (status === 'background') engine.scheduler.stopPlayback();
-      if (status !== 'active') void storage.saveNow();
+      if (status !== 'active') void storage.saveChanges();
     });
     return () => subscription.remove();
   }, [engine, storage]);

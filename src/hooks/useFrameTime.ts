@@ -13,7 +13,7 @@ import { useTouchStore } from '@/stores/touchStore';
 import { useTransportStore } from '@/stores/transportStore';
 
 /** After Stop, the notes already sent take this long to sound and fade. */
-const SETTLE_MS = LOOKAHEAD_MS + FLASH_DURATION_MS;
+const PAUSE_DELAY_MS = LOOKAHEAD_MS + FLASH_DURATION_MS;
 
 function isAnimationNeeded(): boolean {
   return useTransportStore.getState().isRunning || useTouchStore.getState().longPresses.length > 0;
@@ -47,7 +47,7 @@ export function useFrameTime(clock: Clock): SharedValue<number> {
       wasNeeded = !wasNeeded;
       cancelPause?.();
       if (wasNeeded) frameCallback.setActive(true);
-      else cancelPause = clock.startTimer(pauseFrames, SETTLE_MS);
+      else cancelPause = clock.startTimer(pauseFrames, PAUSE_DELAY_MS);
       timeMs.set(clock.getTimeMs());
     }
 

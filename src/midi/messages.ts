@@ -1,6 +1,6 @@
 import type { MidiBytes } from './MidiOutput';
 
-export const STATUS = {
+export const STATUS_BYTES = {
   noteOff: 0x80,
   noteOn: 0x90,
   controlChange: 0xb0,
@@ -18,17 +18,17 @@ export interface TimedMessage {
 
 /** In this file, `channel` is 1-16. */
 export function encodeNoteOn(channel: number, pitch: number, velocity: number): MidiBytes {
-  return [STATUS.noteOn | (channel - 1), pitch, velocity];
+  return [STATUS_BYTES.noteOn | (channel - 1), pitch, velocity];
 }
 
 export function encodeNoteOff(channel: number, pitch: number): MidiBytes {
-  return [STATUS.noteOff | (channel - 1), pitch, 0];
+  return [STATUS_BYTES.noteOff | (channel - 1), pitch, 0];
 }
 
 export function encodeModWheel(channel: number, value: number): MidiBytes {
-  return [STATUS.controlChange | (channel - 1), MOD_WHEEL_CONTROLLER, value];
+  return [STATUS_BYTES.controlChange | (channel - 1), MOD_WHEEL_CONTROLLER, value];
 }
 
 export function isNoteOn(bytes: MidiBytes): boolean {
-  return (bytes[0] & 0xf0) === STATUS.noteOn;
+  return (bytes[0] & 0xf0) === STATUS_BYTES.noteOn;
 }

@@ -1,7 +1,7 @@
 import { findTimeAtValue, type LinearMotion } from '@/core/linearMotion';
 import { findNextBeatMultiple } from '@/core/sequencer/tempo';
 import { BEATS_PER_BAR } from '@/core/settings';
-import { STATUS } from '@/midi/messages';
+import { STATUS_BYTES } from '@/midi/messages';
 
 const PULSES_PER_BEAT = 24;
 
@@ -36,8 +36,8 @@ export class MidiClockGenerator {
     while (this.nextPulseIndex !== null) {
       const timeMs = findTimeAtValue(beatMotion, this.nextPulseIndex / PULSES_PER_BEAT);
       if (timeMs > windowEndMs) break;
-      if (!this.hasStarted) events.push({ status: STATUS.clockStart, timeMs });
-      events.push({ status: STATUS.clockPulse, timeMs });
+      if (!this.hasStarted) events.push({ status: STATUS_BYTES.clockStart, timeMs });
+      events.push({ status: STATUS_BYTES.clockPulse, timeMs });
       this.hasStarted = true;
       this.nextPulseIndex += 1;
     }

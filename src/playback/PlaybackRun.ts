@@ -4,7 +4,7 @@ import type { Note, SequencerEvents } from '@/core/sequencer/events';
 import { NoteQuantizer } from '@/core/sequencer/NoteQuantizer';
 import { Sequencer } from '@/core/sequencer/Sequencer';
 import type { ConnectedPort } from '@/midi/ConnectedPort';
-import { STATUS } from '@/midi/messages';
+import { STATUS_BYTES } from '@/midi/messages';
 import { useLayerStore } from '@/stores/layerStore';
 
 import type { Clock } from './Clock';
@@ -80,7 +80,7 @@ export class PlaybackRun {
   /** If the clock is still switched on, the next tick schedules Start for the next bar. */
   stopMidiClock(): void {
     const hadStarted = this.midiClock.disable();
-    if (hadStarted) this.dependencies.sender.appendMessage([STATUS.clockStop]);
+    if (hadStarted) this.dependencies.sender.appendMessage([STATUS_BYTES.clockStop]);
   }
 
   private applyEdits(): void {

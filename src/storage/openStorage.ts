@@ -11,7 +11,7 @@ import { WriteQueue } from './WriteQueue';
 /** No method rejects on a failure of the key-value store. */
 export interface AppStorage {
   /** Saves the changed geometry, pitch and settings without waiting for the next autosave. */
-  saveNow(): Promise<void>;
+  saveChanges(): Promise<void>;
   /**
    * Saves the current scene under the normalized `name`. On failure it resolves to false, leaves
    * the slot as it was and posts no notice.
@@ -34,7 +34,7 @@ export async function openStorage(keyValueStore: KeyValueStore, clock: Clock): P
   const autosave = new Autosave(liveRows, clock);
   autosave.startTimer();
   return {
-    saveNow: () => autosave.saveRows(),
+    saveChanges: () => autosave.saveRows(),
     writePreset: (slotIndex, name) => presets.writePreset(slotIndex, name),
     erasePreset: (slotIndex) => presets.erasePreset(slotIndex),
     dispose: () => autosave.stopTimer(),

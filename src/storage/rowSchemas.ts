@@ -1,7 +1,12 @@
 import { z } from 'zod';
 
 import { CHANNEL_COUNT } from '@/core/channels';
-import { LAYER_IDS, type LayerId, type LayerState, SPIN_SPEED_RANGE } from '@/core/geometry/layer';
+import {
+  LAYER_IDS,
+  type LayerId,
+  type LayerState,
+  SPIN_SPEED_RANGE_DEG_PER_SEC,
+} from '@/core/geometry/layer';
 import {
   CHANNEL_OPTIONS,
   DIVIDER_OPTIONS,
@@ -59,7 +64,7 @@ function createLayerSchema(layer: LayerId): z.ZodType<LayerState> {
   return z.object({
     layer: z.literal(layer),
     angleDeg: z.number().min(0).lt(360),
-    speedDegPerSec: createNumberSchema(SPIN_SPEED_RANGE),
+    speedDegPerSec: createNumberSchema(SPIN_SPEED_RANGE_DEG_PER_SEC),
   });
 }
 

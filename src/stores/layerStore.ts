@@ -5,7 +5,7 @@ import {
   type LayerId,
   type LayerState,
   type PerLayer,
-  SPIN_SPEED_RANGE,
+  SPIN_SPEED_RANGE_DEG_PER_SEC,
 } from '@/core/geometry/layer';
 import { clampToRange, modulo } from '@/core/math';
 
@@ -32,7 +32,9 @@ export function setLayerAngle(layer: LayerId, angleDeg: number): void {
 }
 
 export function setLayerSpeed(layer: LayerId, speedDegPerSec: number): void {
-  updateLayer(layer, { speedDegPerSec: clampToRange(speedDegPerSec, SPIN_SPEED_RANGE) });
+  updateLayer(layer, {
+    speedDegPerSec: clampToRange(speedDegPerSec, SPIN_SPEED_RANGE_DEG_PER_SEC),
+  });
 }
 
 export function setLayerDragged(layer: LayerId, isDragged: boolean): void {

@@ -11,7 +11,7 @@ import { useTransportStore } from '@/stores/transportStore';
 import { DIAL_SIZE, DialFace } from './DialFace';
 import { dragLayerToward } from './layerDrag';
 
-const ANGLE_RANGE = { min: 0, max: 359 };
+const ANGLE_RANGE_DEG = { min: 0, max: 359 };
 const SCREEN_READER_STEP_DEG = 15;
 /** Within this fraction of the dial's size from its center, a finger has no steady bearing. */
 const DEAD_ZONE_FRACTION = 0.12;
@@ -21,7 +21,7 @@ interface AngleDialProps {
 }
 
 function createDialGesture(layer: LayerId): PanGesture {
-  function turnToward({ x, y }: Point): void {
+  function handleDialTouch({ x, y }: Point): void {
     const point = { x: x / DIAL_SIZE, y: y / DIAL_SIZE };
     if (computeDistance(point, PLANE_CENTER) > DEAD_ZONE_FRACTION) dragLayerToward(layer, point);
   }
@@ -30,8 +30,8 @@ function createDialGesture(layer: LayerId): PanGesture {
     .withTestId(`dial-${layer}`)
     .runOnJS(true)
     .minDistance(0)
-    .onBegin(turnToward)
-    .onUpdate(turnToward)
+    .onBegin(handleDialTouch)
+    .onUpdate(handleDialTouch)
     .onFinalize(() => setLayerDragged(layer, false));
 }
 
@@ -56,7 +56,7 @@ export function AngleDial({ layer }: AngleDialProps): ReactElement {
 
   const adjustableProps = createAdjustableProps({
     label: `Layer ${layer} angle`,
-    range: ANGLE_RANGE,
+    range: ANGLE_RANGE_DEG,
     value: angleDeg,
     valueText: angleDeg === undefined ? 'Follows playback' : `${angleDeg}°`,
     onAdjust: handleAdjust,

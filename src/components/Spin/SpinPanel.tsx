@@ -7,7 +7,12 @@ import { formatCount, formatSigned } from '@/components/common/formatting';
 import { PanelHeader } from '@/components/common/PanelHeader';
 import { Section, SectionHeading } from '@/components/common/Section';
 import { ValueSlider } from '@/components/common/ValueSlider';
-import { getLayer, LAYER_IDS, type LayerId, SPIN_SPEED_RANGE } from '@/core/geometry/layer';
+import {
+  getLayer,
+  LAYER_IDS,
+  type LayerId,
+  SPIN_SPEED_RANGE_DEG_PER_SEC,
+} from '@/core/geometry/layer';
 import { resetLayers, setLayerSpeed, useLayerStore } from '@/stores/layerStore';
 import { useSceneStore } from '@/stores/sceneStore';
 import { surfaces } from '@/theme/surfaces';
@@ -30,7 +35,7 @@ function SpeedSlider({ layer }: LayerProps): ReactElement {
       />
       <ValueSlider
         label={`Layer ${layer} speed`}
-        range={SPIN_SPEED_RANGE}
+        range={SPIN_SPEED_RANGE_DEG_PER_SEC}
         value={speedDegPerSec}
         valueText={`${speedText} degrees a second`}
         fillOrigin={0}

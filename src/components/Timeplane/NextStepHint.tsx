@@ -18,22 +18,22 @@ interface Step {
   readonly textByMode?: Partial<Record<Mode, string>>;
 }
 
-const ADD_TRIGGER: Step = {
+const ADD_TRIGGER_STEP: Step = {
   glyph: 'music-note',
   text: 'Next, add notes in NOTE',
   textByMode: { note: 'Tap the plane to place a note' },
 };
-const ADD_PLAYHEAD: Step = {
+const ADD_PLAYHEAD_STEP: Step = {
   glyph: 'radar',
   text: 'Next, add a playhead in PLAY',
   textByMode: { play: 'Tap for one wave, hold for a loop' },
 };
-const CHOOSE_OUTPUT: Step = {
+const CHOOSE_OUTPUT_STEP: Step = {
   glyph: 'midi-port',
   text: 'Next, choose an output in MIDI',
   textByMode: { midi: 'Choose where the notes go' },
 };
-const PRESS_RUN: Step = { glyph: 'play', text: 'Press Run to start the waves' };
+const PRESS_RUN_STEP: Step = { glyph: 'play', text: 'Press Run to start the waves' };
 
 function useNextStep(): Step | null {
   const hasTriggers = useSceneStore((state) => state.triggers.length > 0);
@@ -41,10 +41,10 @@ function useNextStep(): Step | null {
   const connectionStatus = useOutputStore((state) => state.connection.status);
   const hasRunScene = useTransportStore((state) => state.hasRunScene);
 
-  if (!hasTriggers) return ADD_TRIGGER;
-  if (!hasPlayheads) return ADD_PLAYHEAD;
+  if (!hasTriggers) return ADD_TRIGGER_STEP;
+  if (!hasPlayheads) return ADD_PLAYHEAD_STEP;
   if (hasRunScene || connectionStatus === 'connecting') return null;
-  return connectionStatus === 'connected' ? PRESS_RUN : CHOOSE_OUTPUT;
+  return connectionStatus === 'connected' ? PRESS_RUN_STEP : CHOOSE_OUTPUT_STEP;
 }
 
 /** One line that leads from the first object to the first note. Touches pass through it. */

@@ -14,7 +14,7 @@ import { palette, sizes, space, typeColors } from '@/theme/tokens';
 
 function NoteLight({ type, pitchName }: TypePitch): ReactElement {
   const { typeLevels } = usePlaybackAnimation();
-  const litStyle = useAnimatedStyle(() => ({ opacity: typeLevels.get()[type] ?? 0 }));
+  const highlightStyle = useAnimatedStyle(() => ({ opacity: typeLevels.get()[type] ?? 0 }));
 
   return (
     <View accessible aria-label={`${type} plays ${pitchName ?? 'nothing'}`} style={styles.light}>
@@ -24,7 +24,7 @@ function NoteLight({ type, pitchName }: TypePitch): ReactElement {
           surfaces.card,
           StyleSheet.absoluteFill,
           createSelectedStyle(typeColors[type]),
-          litStyle,
+          highlightStyle,
         ]}
       />
       <TypeBadge type={type} size="sm" />

@@ -30,7 +30,7 @@ export function ActionButton({
   const { pressStyle, setPressed } = usePressSpring();
   const { isPanelNarrow } = useScreenLayout();
   // Paper cuts a label that does not fit, so large text takes the icon's room in a narrow panel.
-  const hasIconRoom = useWindowDimensions().fontScale <= 1 || !isPanelNarrow;
+  const isIconShown = useWindowDimensions().fontScale <= 1 || !isPanelNarrow;
   return (
     <Animated.View style={pressStyle}>
       <Button
@@ -39,7 +39,7 @@ export function ActionButton({
         buttonColor={variant === 'primary' ? palette.accent : palette.card}
         textColor={variant === 'destructive' ? palette.destructive : palette.text}
         icon={
-          glyph && hasIconRoom
+          glyph && isIconShown
             ? ({ color }) => <Icon glyph={glyph} size="sm" color={color} />
             : undefined
         }

@@ -13,9 +13,9 @@ import { PlaneSurface } from './PlaneSurface';
 
 /** The plane spans 0-100 of the view box, with a margin for the dots on its edge. */
 const VIEW_BOX = '-6 -6 112 112';
-const ORIGIN_RING = 'm-8 0a8 8 0 1 0 16 0a8 8 0 1 0-16 0';
+const ORIGIN_RING_PATH = 'm-8 0a8 8 0 1 0 16 0a8 8 0 1 0-16 0';
 /** With a round line cap, a short segment draws a dot. */
-const DOT = 'h.1';
+const DOT_PATH = 'h.1';
 /** Dots shrink with their count, so that together they have the area of one dot this wide. */
 const COMBINED_DOT_DIAMETER = 40;
 const DOT_DIAMETER_RANGE = { min: 3.5, max: 8 };
@@ -35,7 +35,7 @@ function createPathsByColor({ triggers, layers }: Geometry): Map<string, string>
   for (const trigger of triggers) {
     const point = clampToPlane(rotatePoint(trigger, getLayer(layers, trigger.layer).angleDeg));
     const color = getTriggerColor(trigger);
-    paths.set(color, `${paths.get(color) ?? ''}${formatMoveCommand(point)}${DOT}`);
+    paths.set(color, `${paths.get(color) ?? ''}${formatMoveCommand(point)}${DOT_PATH}`);
   }
   return paths;
 }
@@ -48,7 +48,7 @@ export const SceneThumbnail = memo(function SceneThumbnail({
     COMBINED_DOT_DIAMETER / Math.sqrt(geometry.triggers.length),
     DOT_DIAMETER_RANGE
   );
-  const ringPath = geometry.playheads.map((origin) => formatMoveCommand(origin) + ORIGIN_RING);
+  const ringPath = geometry.playheads.map((origin) => formatMoveCommand(origin) + ORIGIN_RING_PATH);
   return (
     <PlaneSurface size={size} borderRadius={radii.chip}>
       <Svg viewBox={VIEW_BOX} width={size} height={size} style={StyleSheet.absoluteFill}>

@@ -7,7 +7,7 @@ import { motion } from '@/theme/tokens';
 
 const ReanimatedPressable = Animated.createAnimatedComponent(Pressable);
 
-const selectionTransition: CSSTransitionProperties = {
+const SELECTION_TRANSITION: CSSTransitionProperties = {
   transitionProperty: ['backgroundColor', 'borderColor'],
   transitionDuration: motion.selectionFadeMs,
 };
@@ -29,7 +29,7 @@ export function SpringButton({
   return (
     <ReanimatedPressable
       role={role}
-      style={[style, selectionTransition, pressStyle]}
+      style={[style, SELECTION_TRANSITION, pressStyle]}
       onPressIn={() => setPressed(true)}
       onPressOut={(event) => {
         setPressed(false);

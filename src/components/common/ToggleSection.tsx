@@ -8,9 +8,9 @@ import { motion, palette, radii, sizes, space } from '@/theme/tokens';
 import { PressableRow } from './ListRow';
 import { Section } from './Section';
 
-const THUMB_TRAVEL = 18;
+const THUMB_ON_OFFSET = 18;
 
-const toggleTransition: CSSTransitionProperties = {
+const TOGGLE_TRANSITION: CSSTransitionProperties = {
   transitionProperty: ['backgroundColor', 'transform'],
   transitionDuration: motion.selectionFadeMs,
 };
@@ -25,7 +25,7 @@ interface ToggleSectionProps {
 /** A switch whose whole row is the touch target. */
 export function ToggleSection({ title, detail, isOn, onChange }: ToggleSectionProps): ReactElement {
   const trackStyle = { backgroundColor: isOn ? palette.accent : palette.track };
-  const thumbStyle = { transform: [{ translateX: isOn ? THUMB_TRAVEL : 0 }] };
+  const thumbStyle = { transform: [{ translateX: isOn ? THUMB_ON_OFFSET : 0 }] };
   return (
     <Section>
       <PressableRow
@@ -34,8 +34,8 @@ export function ToggleSection({ title, detail, isOn, onChange }: ToggleSectionPr
         title={title}
         detail={detail}
         trailing={
-          <Animated.View style={[styles.track, trackStyle, toggleTransition]}>
-            <Animated.View style={[surfaces.thumb, thumbStyle, toggleTransition]} />
+          <Animated.View style={[styles.track, trackStyle, TOGGLE_TRANSITION]}>
+            <Animated.View style={[surfaces.thumb, thumbStyle, TOGGLE_TRANSITION]} />
           </Animated.View>
         }
         onPress={() => onChange(!isOn)}
@@ -48,6 +48,6 @@ const styles = StyleSheet.create({
   track: {
     borderRadius: radii.round,
     padding: space.xxs,
-    width: sizes.thumb + THUMB_TRAVEL + 2 * space.xxs,
+    width: sizes.thumb + THUMB_ON_OFFSET + 2 * space.xxs,
   },
 });

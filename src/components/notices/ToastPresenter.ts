@@ -23,8 +23,8 @@ export class ToastPresenter {
 
     const text = [notice.title, notice.detail].filter(Boolean).join('. ');
     const minDurationMs = notice.isUndoable ? MIN_UNDO_DURATION_MS : MIN_DURATION_MS;
-    const duration = Math.max(text.length * READING_MS_PER_CHARACTER, minDurationMs);
-    const id = this.container.show(text, { duration, data: notice });
+    const durationMs = Math.max(text.length * READING_MS_PER_CHARACTER, minDurationMs);
+    const id = this.container.show(text, { duration: durationMs, data: notice });
     this.toastsByTopic.set(topic, { id, notice });
     AccessibilityInfo.announceForAccessibility(text);
   }

@@ -1,4 +1,4 @@
-import { STATUS } from '@/midi/messages';
+import { STATUS_BYTES } from '@/midi/messages';
 
 import { simulateScenario } from '../../../dev/simulate/simulateScenario';
 
@@ -8,7 +8,7 @@ export const BAR_MS = 2000;
 export async function simulateNotes(scene, durationMs) {
   const messages = await simulateScenario({ ...scene, durationMs, tickIntervalsMs: [16] });
   return messages
-    .filter(([, status]) => (status & 0xf0) === STATUS.noteOn)
+    .filter(([, status]) => (status & 0xf0) === STATUS_BYTES.noteOn)
     .map(([timestampMs, status, pitch]) => ({
       timeMs: Math.round(timestampMs),
       channel: (status & 0x0f) + 1,

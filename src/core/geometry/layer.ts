@@ -12,7 +12,7 @@ export interface LayerState {
   readonly speedDegPerSec: number;
 }
 
-export const SPIN_SPEED_RANGE: Range = { min: -60, max: 60 };
+export const SPIN_SPEED_RANGE_DEG_PER_SEC: Range = { min: -60, max: 60 };
 
 export const DEFAULT_LAYERS: readonly LayerState[] = LAYER_IDS.map((layer) => ({
   layer,

@@ -6,7 +6,7 @@ import { playSceneUntil, runNextTickAt } from './engineHarness';
 import { getNoteOnTimesMs } from '../../../dev/recordedNotes';
 
 /** Drags the object with id `dragged` along y = 0.5, to one of `xValues` every 10 ms. */
-function dragThrough(engine, xValues) {
+function dragObject(engine, xValues) {
   for (const x of xValues) {
     setDragPoint('dragged', { x, y: 0.5 });
     runNextTickAt(engine, engine.clock.getTimeMs() + 10);
@@ -18,7 +18,7 @@ describe('a dragged trigger', () => {
 
   test('sounds where the finger is, and not where it was', async () => {
     const engine = await playSceneUntil(0, { triggers: [{ id: 'dragged' }] });
-    dragThrough(engine, [0.75]);
+    dragObject(engine, [0.75]);
     engine.clock.advanceTo(3000);
     expect(getNoteOnTimesMs(engine.midiOutput)).toEqual([1000]);
   });
@@ -29,26 +29,26 @@ describe('a dragged trigger', () => {
       playheads: [{ x: 1, y: 0.25 }],
       layers: { A: { speedDegPerSec: 60 } },
     });
-    dragThrough(engine, [1]);
+    dragObject(engine, [1]);
     engine.clock.advanceTo(3000);
     expect(getNoteOnTimesMs(engine.midiOutput)).toEqual([1000]);
   });
 
   test('sounds when one touch event carries it across the whole wavefront', async () => {
     const engine = await playSceneUntil(910, { triggers });
-    dragThrough(engine, [0.9, 0.55]);
+    dragObject(engine, [0.9, 0.55]);
     expect(getNoteOnTimesMs(engine.midiOutput)).toEqual([1000]);
   });
 
   test('sounds when it crosses the ring from inside', async () => {
     const engine = await playSceneUntil(910, { triggers });
-    dragThrough(engine, [0.55, 0.9]);
+    dragObject(engine, [0.55, 0.9]);
     expect(getNoteOnTimesMs(engine.midiOutput)).toEqual([1000]);
   });
 
   test('sounds once per cycle, however often it crosses and wherever it is dropped', async () => {
     const engine = await playSceneUntil(910, { triggers });
-    dragThrough(engine, [0.9, 0.55, 0.9, 0.55, 0.9]);
+    dragObject(engine, [0.9, 0.55, 0.9, 0.55, 0.9]);
     moveTrigger('dragged', { x: 0.9, y: 0.5 }, { A: 0, B: 0 });
     removeDragPoint('dragged');
     engine.clock.advanceTo(3000);
@@ -59,13 +59,13 @@ describe('a dragged trigger', () => {
     const engine = await playSceneUntil(910, {
       triggers: [{ ...triggers[0], type: 'T' }, { x: 0.5 }],
     });
-    dragThrough(engine, [0.9, 0.6]);
+    dragObject(engine, [0.9, 0.6]);
     expect(getNoteOnTimesMs(engine.midiOutput)).toEqual([0, 1000]);
   });
 
   test('returns to its stored position when the drag is canceled', async () => {
     const engine = await playSceneUntil(0, { triggers });
-    dragThrough(engine, [0.75]);
+    dragObject(engine, [0.75]);
     removeDragPoint('dragged');
     engine.clock.advanceTo(3000);
     expect(getNoteOnTimesMs(engine.midiOutput)).toEqual([2000]);
@@ -74,7 +74,7 @@ describe('a dragged trigger', () => {
 
 test('a dragged playhead carries its wave along without a restart', async () => {
   const engine = await playSceneUntil(200, { playheads: [{ id: 'dragged' }] });
-  dragThrough(engine, [0.375]);
+  dragObject(engine, [0.375]);
   engine.clock.advanceTo(3000);
   expect(getNoteOnTimesMs(engine.midiOutput)).toEqual([1000]);
 });

@@ -1,5 +1,5 @@
 import { DEFAULT_PITCH_TABLE } from '@/core/pitch/pitchTable';
-import { STATUS } from '@/midi/messages';
+import { STATUS_BYTES } from '@/midi/messages';
 
 import {
   listMessages,
@@ -45,7 +45,7 @@ describe('after a late tick', () => {
   test('every overdue clock pulse is sent', async () => {
     const engine = await playSceneUntil(0, { settings: { sendClock: true } });
     runNextTickAt(engine, 910);
-    expect(getClockMessageTimesMs(engine.midiOutput, STATUS.clockPulse)).toHaveLength(48);
+    expect(getClockMessageTimesMs(engine.midiOutput, STATUS_BYTES.clockPulse)).toHaveLength(48);
   });
 
   test('the pattern keeps its phase, with no notice, if playback is 1 s behind', async () => {

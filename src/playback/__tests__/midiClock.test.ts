@@ -1,6 +1,6 @@
 import { setImmediate as flushPromises } from 'node:timers/promises';
 
-import { STATUS } from '@/midi/messages';
+import { STATUS_BYTES } from '@/midi/messages';
 import { setBpm, updatePreferences } from '@/stores/preferencesStore';
 
 import { listMessages, playSceneUntil } from './engineHarness';
@@ -25,7 +25,7 @@ test('Run sends Start and then pulses, and Stop sends Stop after the last pulse'
 
 test('a beat has 24 pulses, whatever the rate', async () => {
   const { midiOutput } = await playSceneUntil(1000, { settings: { sendClock: true, rate: 4 } });
-  const pulseTimesMs = getClockMessageTimesMs(midiOutput, STATUS.clockPulse);
+  const pulseTimesMs = getClockMessageTimesMs(midiOutput, STATUS_BYTES.clockPulse);
   expect([pulseTimesMs[24], pulseTimesMs[48]]).toEqual([500, 1000]);
 });
 
@@ -34,7 +34,7 @@ test('the pulses follow a BPM change without drift', async () => {
   // At the horizon of 260 ms, 0.48 of the first beat remains.
   setBpm(180);
   clock.advanceTo(121_000);
-  const pulseTimesMs = getClockMessageTimesMs(midiOutput, STATUS.clockPulse);
+  const pulseTimesMs = getClockMessageTimesMs(midiOutput, STATUS_BYTES.clockPulse);
   expect([pulseTimesMs[24], pulseTimesMs[361 * 24]]).toEqual([420, 120_420]);
 });
 
@@ -73,7 +73,7 @@ test('on an output change, the old output gets Stop and the new one Start at the
   outputSelector.selectOutput(POCKET_KEYS);
   await flushPromises();
   clock.advanceTo(3000);
-  expect(midiOutput.messages.filter(({ bytes }) => bytes[0] !== STATUS.clockPulse)).toEqual([
+  expect(midiOutput.messages.filter(({ bytes }) => bytes[0] !== STATUS_BYTES.clockPulse)).toEqual([
     { outputId: 'desk-synth', timestampMs: 0, bytes: [0xfa] },
     { outputId: 'desk-synth', timestampMs: 500, bytes: [0xfc] },
     { outputId: 'pocket-keys', timestampMs: 2000, bytes: [0xfa] },
@@ -84,5 +84,5 @@ test('All notes off leaves the clock running', async () => {
   const { clock, midiOutput, scheduler } = await playSceneUntil(300, CLOCK_SCENE);
   scheduler.sendAllNotesOff();
   clock.advanceTo(1000);
-  expect(getClockMessageTimesMs(midiOutput, STATUS.clockPulse)[48]).toBe(1000);
+  expect(getClockMessageTimesMs(midiOutput, STATUS_BYTES.clockPulse)[48]).toBe(1000);
 });

@@ -35,13 +35,13 @@ describe('timing', () => {
     expect(store.writtenKeys).toHaveLength(2);
   });
 
-  test('saveNow makes the scene and the settings survive an immediate relaunch', async () => {
+  test('saveChanges makes the scene and the settings survive an immediate relaunch', async () => {
     addTestTrigger();
     setRoot(62);
     setBpm(140);
     const expectedScene = getScene();
 
-    await storage.saveNow();
+    await storage.saveChanges();
     await launchStorage(store);
 
     expect(getScene()).toEqual(expectedScene);
@@ -106,7 +106,7 @@ describe('slow writes', () => {
     addTestTrigger();
     setBpm(140);
 
-    await Promise.all([storage.saveNow(), storage.writePreset(4, 'Intro')]);
+    await Promise.all([storage.saveChanges(), storage.writePreset(4, 'Intro')]);
 
     expect(store.writtenKeys).toHaveLength(3);
     expect(maxConcurrentWriteCount).toBe(1);
@@ -115,10 +115,10 @@ describe('slow writes', () => {
   test('an edit that is undone during its write ends up undone in storage', async () => {
     const expectedScene = getScene();
     addTestTrigger();
-    const firstSave = storage.saveNow();
+    const firstSave = storage.saveChanges();
     undoEdit();
 
-    await Promise.all([firstSave, storage.saveNow()]);
+    await Promise.all([firstSave, storage.saveChanges()]);
     await launchStorage(store);
 
     expect(getScene()).toEqual(expectedScene);
@@ -133,7 +133,7 @@ describe('failed writes', () => {
 
   test('consecutive failures are reported once', async () => {
     await advanceClock(20_000);
-    await storage.saveNow();
+    await storage.saveChanges();
 
     expect(takeNoticeTitles()).toEqual(['Couldn’t save your changes']);
   });

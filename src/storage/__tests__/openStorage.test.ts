@@ -47,7 +47,7 @@ test('saving the state of the version 1 fixture reproduces its rows', async () =
   });
   usePreferencesStore.setState(getFixtureValue('isochron.settings'));
 
-  await storage.saveNow();
+  await storage.saveChanges();
 
   for (const key of ['isochron.geometry', 'isochron.pitch', 'isochron.settings']) {
     expect(JSON.parse(store.items.get(key))).toEqual(FIXTURE_ROWS[key]);

@@ -147,7 +147,7 @@ describe('a read that throws', () => {
     const { store, storage, advanceClock } = await launchWithFailedRead(ROW_KEYS.geometry);
     addTestTrigger();
     await advanceClock(6000);
-    await storage.saveNow();
+    await storage.saveChanges();
 
     await launchStorage(store);
 

@@ -5,9 +5,9 @@ import { LONG_PRESS_MS } from '@/stores/touchStore';
 import type { BeginTouch, TouchContext, TouchHandlers } from './touchHandlers';
 
 /** A finger that moves this many points drags an object. */
-const DRAG_THRESHOLD = 8;
+const DRAG_THRESHOLD_PT = 8;
 /** With nothing to drag, a finger that moves this many points cancels its tap or long press. */
-const CANCEL_THRESHOLD = 20;
+const CANCEL_THRESHOLD_PT = 20;
 
 /** A finger on the timeplane, in points from its top left corner. */
 interface Pointer extends Point {
@@ -48,10 +48,10 @@ export class TouchTracker {
     if (!touch) return;
     const distance = computeDistance(touch.start, pointer);
     if (!touch.handlers.onDrag) {
-      if (distance >= CANCEL_THRESHOLD) this.endTouch(pointer.id);
+      if (distance >= CANCEL_THRESHOLD_PT) this.endTouch(pointer.id);
       return;
     }
-    touch.isDragging ||= distance >= DRAG_THRESHOLD;
+    touch.isDragging ||= distance >= DRAG_THRESHOLD_PT;
     if (touch.isDragging) touch.handlers.onDrag(this.toPlanePoint(pointer));
   }
 

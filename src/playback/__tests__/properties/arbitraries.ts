@@ -26,7 +26,7 @@ export const RUN_PARAMETERS = {
   seed: Number(process.env.PROPERTY_SEED ?? 1),
 };
 
-function favorValue(value, arbitrary) {
+function createBiasedArbitrary(value, arbitrary) {
   return fc.oneof({ arbitrary: fc.constant(value), weight: 2 }, { arbitrary, weight: 1 });
 }
 
@@ -53,17 +53,17 @@ const trigger = fc.record({
   layer: layerId,
   type: fc.constantFrom(...TRIGGER_TYPES),
   lengthBeats: fc.constantFrom(...NOTE_LENGTHS_BEATS),
-  muted: favorValue(false, fc.boolean()),
+  muted: createBiasedArbitrary(false, fc.boolean()),
 });
 
 export const playhead = fc.record({
   x: coordinate,
   y: coordinate,
-  looping: favorValue(true, fc.boolean()),
+  looping: createBiasedArbitrary(true, fc.boolean()),
   reachOpts: fc.subarray(REACH_OPTIONS, { minLength: 1 }),
   lengthOpts: fc.subarray(LENGTH_OPTIONS, { minLength: 1 }),
   octaveOpts: fc.subarray(OCTAVE_OPTIONS, { minLength: 1, maxLength: 2 }),
-  dividerOpts: favorValue([1], fc.subarray(DIVIDER_OPTIONS, { minLength: 1 })),
+  dividerOpts: createBiasedArbitrary([1], fc.subarray(DIVIDER_OPTIONS, { minLength: 1 })),
   channelOpts: fc.oneof(
     fc.constant([1]),
     fc.subarray([1, 'mute', 'flip'], { minLength: 1 }),
@@ -77,10 +77,10 @@ const layers = fc.tuple(
   ...LAYER_IDS.map((layer) => fc.record({ layer: fc.constant(layer), angleDeg, speedDegPerSec }))
 );
 
-const interval = fc.record({ oct: favorValue(0, fc.nat(1)), semi: fc.nat(7) });
+const interval = fc.record({ oct: createBiasedArbitrary(0, fc.nat(1)), semi: fc.nat(7) });
 
 export const pitchTable = fc.record({
-  root: favorValue(36, fc.integer(PITCH_RANGE)),
+  root: createBiasedArbitrary(36, fc.integer(PITCH_RANGE)),
   intervals: fc.array(interval, { minLength: 7, maxLength: 7 }),
   scaleMode: fc.boolean(),
   scalePattern: fc.constantFrom(...SCALE_PATTERNS),
@@ -100,7 +100,7 @@ const settingFields = {
   bpm: fc.oneof(fc.constantFrom(120, 300), fc.integer(BPM_RANGE)),
   rate: fc.constantFrom(4, 2, 1, 0.5, 0.25),
   channelOffset: fc.integer(CHANNEL_OFFSET_RANGE),
-  ignoreT: favorValue(false, fc.boolean()),
+  ignoreT: createBiasedArbitrary(false, fc.boolean()),
   quantizeBeats: fc.oneof(fc.constant(null), fc.constantFrom(...QUANTIZE_OPTIONS_BEATS)),
   cycleSyncBeats: fc.oneof(fc.constant(null), fc.constantFrom(...CYCLE_SYNC_OPTIONS_BEATS)),
   sendClock: fc.boolean(),

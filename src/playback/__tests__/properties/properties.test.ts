@@ -3,7 +3,7 @@ import { setImmediate as flushPromises } from 'node:timers/promises';
 import * as fc from 'fast-check';
 
 import { Sequencer } from '@/core/sequencer/Sequencer';
-import { MOD_WHEEL_CONTROLLER, STATUS } from '@/midi/messages';
+import { MOD_WHEEL_CONTROLLER, STATUS_BYTES } from '@/midi/messages';
 
 import { action, performAction } from './actions';
 import { RUN_PARAMETERS, scene, settings, tickIntervalsMs } from './arbitraries';
@@ -102,7 +102,7 @@ describe('over random scenes, ticks, edits, reads, output changes, stalls, Stop 
       const timestampsMs = messages
         .filter(
           ({ bytes }) =>
-            (bytes[0] & 0xf0) !== STATUS.controlChange || bytes[1] !== MOD_WHEEL_CONTROLLER
+            (bytes[0] & 0xf0) !== STATUS_BYTES.controlChange || bytes[1] !== MOD_WHEEL_CONTROLLER
         )
         .map(({ timestampMs }) => timestampMs);
       expect(timestampsMs).toEqual(timestampsMs.toSorted((first, second) => first - second));

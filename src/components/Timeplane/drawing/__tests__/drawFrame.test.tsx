@@ -38,7 +38,7 @@ function rasterizeFrame({ waves = {}, ...fields }) {
   );
 }
 
-function getRedChannel(color) {
+function getRedLevel(color) {
   return parseInt(color.slice(1, 3), 16);
 }
 
@@ -55,7 +55,7 @@ describe('a trigger', () => {
     const getColor = rasterizeFrame({ triggers: [{ ...trigger, muted: true }] });
 
     expect(getColor(200, 200)).toBe('#050505');
-    expect(getRedChannel(getColor(212, 200))).toBeGreaterThan(200);
+    expect(getRedLevel(getColor(212, 200))).toBeGreaterThan(200);
   });
 
   test('turns clockwise with its own layer only', () => {
@@ -80,10 +80,8 @@ describe('a trigger', () => {
   });
 
   test('has a white ring while selected', () => {
-    expect(getRedChannel(rasterizeFrame({})(223, 200))).toBeLessThan(20);
-    expect(getRedChannel(rasterizeFrame({ selectedId: trigger.id })(223, 200))).toBeGreaterThan(
-      200
-    );
+    expect(getRedLevel(rasterizeFrame({})(223, 200))).toBeLessThan(20);
+    expect(getRedLevel(rasterizeFrame({ selectedId: trigger.id })(223, 200))).toBeGreaterThan(200);
   });
 });
 
@@ -139,14 +137,14 @@ describe('a playhead', () => {
     (isMotionReduced) => {
       const getColor = rasterizeWave({ isMotionReduced });
 
-      expect(getRedChannel(getColor(199, 200))).toBeGreaterThan(200);
+      expect(getRedLevel(getColor(199, 200))).toBeGreaterThan(200);
       expect(getColor(202, 200)).toBe(BACKGROUND);
     }
   );
 
   test('has a second ring when it loops', () => {
-    expect(getRedChannel(rasterizeWave({ looping: false })(193, 200))).toBeLessThan(60);
-    expect(getRedChannel(rasterizeWave({ looping: true })(193, 200))).toBeGreaterThan(100);
+    expect(getRedLevel(rasterizeWave({ looping: false })(193, 200))).toBeLessThan(60);
+    expect(getRedLevel(rasterizeWave({ looping: true })(193, 200))).toBeGreaterThan(100);
   });
 
   test.each([
