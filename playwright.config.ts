@@ -6,7 +6,7 @@ const PORT = 8090;
 export default defineConfig({
   timeout: 180_000,
   expect: { timeout: 20_000 },
-  // Chromium draws the timeplane in software here, which takes several cores per page.
+  // Without a GPU, Chromium draws the timeplane in software, which takes several cores per page.
   workers: 1,
   reporter: 'list',
   use: {

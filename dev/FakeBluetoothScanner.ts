@@ -7,7 +7,7 @@ import type {
 
 import { createMidiError } from './midiError';
 
-/** Stands in for the Bluetooth radio and the peripherals near it. */
+/** A fake of the Bluetooth radio and the peripherals near it. */
 export class FakeBluetoothScanner implements BluetoothScanPairing {
   readonly kind = 'scan';
   /** What the next scan finds. */

@@ -35,7 +35,7 @@ interface FakeMidiOutputOptions {
   readonly platform?: 'ios' | 'android';
 }
 
-/** Stands in for the native module. Records messages, and connects or fails outputs on demand. */
+/** A fake of the native module. Records messages, and connects or fails outputs on demand. */
 export class FakeMidiOutput implements MidiOutput {
   /** In the order sent. */
   readonly messages: RecordedMessage[] = [];

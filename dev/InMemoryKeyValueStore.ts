@@ -8,7 +8,7 @@ interface FailureRule {
   readonly key?: string;
 }
 
-/** Stands in for `expo-sqlite/kv-store`. Records writes, and fails operations on demand. */
+/** A fake of `expo-sqlite/kv-store`. Records writes, and fails operations on demand. */
 export class InMemoryKeyValueStore implements KeyValueStore {
   readonly items: Map<string, string>;
   /** The key of each successful write, in order. */
@@ -48,6 +48,6 @@ export class InMemoryKeyValueStore implements KeyValueStore {
     const isFailing = this.failureRules.some(
       (rule) => rule.operation === operation && (rule.key === undefined || rule.key === key)
     );
-    if (isFailing) throw new Error(`Simulated ${operation} failure for key ${key}`);
+    if (isFailing) throw new Error(`simulated ${operation} failure for key ${key}`);
   }
 }

@@ -5,7 +5,7 @@ interface Timer {
   readonly callback: () => void;
 }
 
-/** A clock that moves only when told to. */
+/** A clock whose time changes only in `advanceTo` and `jumpTo`. */
 export class VirtualClock implements Clock {
   private timeMs = 0;
   private readonly timers = new Set<Timer>();

@@ -47,7 +47,7 @@ function addFlashes(
   flashes.set(appendFlashes(flashes.get(), newFlashes, nowMs));
 }
 
-/** Creates the value of `PlaybackAnimationContext` and keeps it in step with the timeline. */
+/** Creates the value of `PlaybackAnimationContext` and synchronizes it with the timeline. */
 export function useTimelineMirror({ clock, timeline }: Engine): PlaybackAnimation {
   const timeMs = useFrameTime(clock);
   const tracks = useSharedValue(timeline.getTracks());

@@ -61,7 +61,7 @@ export class Scheduler {
 
   playTestNote(): void {
     const { sender } = this.dependencies;
-    // A tick first, so that the test note overtakes nothing that is due before it.
+    // Ticks first, so that every message that is due before the test note is sent before it.
     this.runTick();
     const { pitch, velocity, lengthMs } = TEST_NOTE;
     const { channelOffset } = usePreferencesStore.getState();

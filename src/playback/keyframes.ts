@@ -30,7 +30,7 @@ export function getDisplayedAnglesDeg(tracks: KeyframeTracks, timeMs: number): P
   };
 }
 
-/** Returns `track` ending with `keyframe`, without the keyframes that `nowMs` has left behind. */
+/** Returns `track` ending with `keyframe`, without the keyframes that are superseded at `nowMs`. */
 export function appendKeyframe<Keyframe extends LinearMotion>(
   track: readonly Keyframe[],
   keyframe: Keyframe,

@@ -52,7 +52,7 @@ export class StoredRow<Value extends object> {
     return { status: isBackedUp ? 'backedUp' : 'failed' };
   }
 
-  /** Makes `writeValue` skip `value`, such as the default that a missing row stands for. */
+  /** Makes `writeValue` skip `value`, such as the default of a missing row. */
   markValueSaved(value: Value): void {
     this.savedValue = value;
   }

@@ -12,7 +12,7 @@ export const surfaces = StyleSheet.create({
   },
   /** Over `card`, for a row inside a dialog. */
   raised: { backgroundColor: palette.cardRaised, borderColor: palette.track, flexGrow: 1 },
-  /** The outline of something that is not there yet. */
+  /** A placeholder, such as an empty slot or list. */
   dashed: {
     backgroundColor: palette.transparent,
     borderColor: palette.track,

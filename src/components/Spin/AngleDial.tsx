@@ -13,7 +13,7 @@ import { dragLayerToward } from './layerDrag';
 
 const ANGLE_RANGE_DEG = { min: 0, max: 359 };
 const SCREEN_READER_STEP_DEG = 15;
-/** Within this fraction of the dial's size from its center, a finger has no steady bearing. */
+/** Within this fraction of the dial's size from its center, a touch's bearing is unstable. */
 const DEAD_ZONE_FRACTION = 0.12;
 
 interface AngleDialProps {
@@ -25,7 +25,7 @@ function createDialGesture(layer: LayerId): PanGesture {
     const point = { x: x / DIAL_SIZE, y: y / DIAL_SIZE };
     if (computeDistance(point, PLANE_CENTER) > DEAD_ZONE_FRACTION) dragLayerToward(layer, point);
   }
-  // With no minimum distance, the dial takes the finger before the panel can scroll.
+  // With no minimum distance, the gesture activates before the panel can scroll.
   return Gesture.Pan()
     .withTestId(`dial-${layer}`)
     .runOnJS(true)

@@ -6,7 +6,7 @@ import { setLayerDragged } from '@/stores/layerStore';
 
 import { dragLayerToward } from './layerDrag';
 
-/** A handle can be moving, so it is easier to catch than other objects. */
+/** A handle can be moving, so its touch radius is larger than that of other objects. */
 const TOUCH_RADIUS_FACTOR = 2;
 
 export const beginSpinTouch: BeginTouch = (point, { engine, planeSize, touchRadius }) => {

@@ -9,7 +9,7 @@ interface ActivityLightProps {
   isConnected: boolean;
 }
 
-/** Green while an output is connected, and swells with each note that it receives. */
+/** Green while an output is connected, and scales up with each note that it receives. */
 export function ActivityLight({ isConnected }: ActivityLightProps): ReactElement {
   const { typeLevels } = usePlaybackAnimation();
   const level = useDerivedValue(() =>

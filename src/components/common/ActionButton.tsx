@@ -29,7 +29,7 @@ export function ActionButton({
 }: ActionButtonProps): ReactElement {
   const { pressStyle, setPressed } = usePressSpring();
   const { isPanelNarrow } = useScreenLayout();
-  // Paper cuts a label that does not fit, so large text takes the icon's room in a narrow panel.
+  // Paper truncates a label that does not fit, so a narrow panel omits the icon beside scaled text.
   const isIconShown = useWindowDimensions().fontScale <= 1 || !isPanelNarrow;
   return (
     <Animated.View style={pressStyle}>

@@ -9,7 +9,7 @@ interface ButtonRowProps {
   children: ReactNode;
 }
 
-/** Shares a row between buttons, and wraps where their labels would otherwise be cut. */
+/** Shares a row between buttons, and wraps where their labels would be truncated. */
 export function ButtonRow({ children }: ButtonRowProps): ReactElement {
   return (
     <View style={styles.row}>

@@ -41,6 +41,6 @@ const styles = StyleSheet.create({
   filling: { flex: 1 },
   bottomUp: { flexDirection: 'column-reverse' },
   row: { flexDirection: 'row' },
-  // The padding stands for a cell's border, which flex layout adds to the cell's share.
+  // The padding equals a cell's border, which flex layout adds to the cell's share.
   emptyCell: { flex: 1, padding: sizes.border },
 });

@@ -28,7 +28,8 @@ interface ValueSliderProps {
 
 /**
  * The platform's slider takes the touches but is transparent, because it can draw neither detents
- * nor a fill from the middle. It reads a value of 0 as unset, so its positions count from the start.
+ * nor a fill from the middle. It reads a value of 0 as unset, so its positions are offsets from
+ * `range.min`.
  */
 export function ValueSlider({
   label,
@@ -41,7 +42,7 @@ export function ValueSlider({
   screenReaderStep,
   onChange,
 }: ValueSliderProps): ReactElement {
-  // On Android, only a native gesture keeps its finger in a scrolling panel and beside a drag.
+  // On Android, only a native gesture is not cancelled by a scrolling parent or a concurrent pan.
   const gesture = useMemo(
     () =>
       Gesture.Native()

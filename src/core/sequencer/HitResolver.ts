@@ -15,7 +15,7 @@ import type { Wave } from './Wave';
 
 /** Turns hits into notes, flips and restarts for one input of the sequencer. */
 export class HitResolver {
-  /** The triggers whose `muted` is now the opposite of what the input says. */
+  /** The triggers whose `muted` is now the inverse of its value in the input. */
   readonly flippedTriggerIds = new Set<string>();
   private readonly pitches: readonly number[];
 

@@ -78,7 +78,7 @@ export function filterReachablePoints<Item extends Point>(
   const startIndex = findLowerBoundIndex(sortedPoints, originX - maxDistance);
   const endIndex = findLowerBoundIndex(sortedPoints, originX + maxDistance);
 
-  // This loop visits most trigger-playhead pairs on an interpreter, so it makes no calls.
+  // This loop visits most trigger-playhead pairs and Hermes has no JIT, so the distance is inlined.
   const reachablePoints: Item[] = [];
   for (let index = startIndex; index < endIndex; index++) {
     const point = sortedPoints[index];
