@@ -50,7 +50,7 @@ export function getSentNoteOns(recording: Recording): NoteMessage[] {
   return getSentNoteMessages(recording).filter(({ kind }) => kind === 'on');
 }
 
-export function getSentNoteOffs(recording: Recording): NoteMessage[] {
+function getSentNoteOffs(recording: Recording): NoteMessage[] {
   return getSentNoteMessages(recording).filter(({ kind }) => kind === 'off');
 }
 

@@ -4,8 +4,6 @@ import { ORBITS_EXAMPLE } from './orbits';
 import { PINWHEEL_EXAMPLE } from './pinwheel';
 import { SPIRAL_EXAMPLE } from './spiral';
 
-export type { Example };
-
 /** Ordered from the simplest to the most complex. */
 export const EXAMPLES: readonly Example[] = [
   SPIRAL_EXAMPLE,

@@ -13,7 +13,7 @@ interface SectionHeadingProps {
   annotation?: ReactNode;
 }
 
-interface SectionProps extends Partial<SectionHeadingProps> {
+interface SectionProps extends Partial<Omit<SectionHeadingProps, 'color'>> {
   /** Applies in a panel of one column. */
   isAtBottom?: boolean;
   /** Applies in a panel of two columns. */

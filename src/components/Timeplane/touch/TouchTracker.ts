@@ -62,15 +62,15 @@ export class TouchTracker {
     this.endTouch(pointer.id);
   }
 
-  endTouch(pointerId: number): void {
+  endAllTouches(): void {
+    for (const pointerId of this.touches.keys()) this.endTouch(pointerId);
+  }
+
+  private endTouch(pointerId: number): void {
     const touch = this.touches.get(pointerId);
     this.touches.delete(pointerId);
     touch?.cancelLongPress?.();
     touch?.handlers.onEnd?.();
-  }
-
-  endAllTouches(): void {
-    for (const pointerId of this.touches.keys()) this.endTouch(pointerId);
   }
 
   private toPlanePoint({ x, y }: Point): Point {
