@@ -1,8 +1,8 @@
 import { typeColors } from '@/theme/tokens';
 
-import { createRows } from './support/AppPage';
 import { expect, test } from './support/fixtures';
 import { getRedLevel, readDiscColor, readPixelColor } from './support/pixels';
+import { createStoredRows } from './support/storedRows';
 import { getHeldNotes, getSentNoteOns } from '../dev/recordedNotes';
 import { createLayers, createPlayhead, createTrigger } from '../dev/sceneFactories';
 
@@ -39,7 +39,7 @@ test('a new user builds a loop and sees its notes, one beat apart, in the monito
 
 test('a trigger lights when its note is due, not when the note is sent', async ({ app, page }) => {
   await page.clock.install();
-  await app.launch({ rows: createRows({ scene: ONE_NOTE_SCENE }) });
+  await app.launch({ rows: createStoredRows({ scene: ONE_NOTE_SCENE }) });
   await app.getControl('Sending to Desk synth').waitFor();
   const center = await app.locatePoint(0.625, 0.5);
   const haloPoint = { x: center.x + 20, y: center.y };
@@ -58,7 +58,7 @@ test('a trigger lights when its note is due, not when the note is sent', async (
 });
 
 test('Stop leaves no note held', async ({ app }) => {
-  await app.launch({ rows: createRows({ scene: ONE_NOTE_SCENE }) });
+  await app.launch({ rows: createStoredRows({ scene: ONE_NOTE_SCENE }) });
   await app.press('Run');
   await expect.poll(async () => getHeldNotes(await app.readRecording())).toHaveLength(1);
   await app.press('Stop');
@@ -66,7 +66,7 @@ test('Stop leaves no note held', async ({ app }) => {
 });
 
 test('a muted trigger is drawn hollow', async ({ app, page }) => {
-  await app.launch({ rows: createRows({ scene: ONE_NOTE_SCENE }) });
+  await app.launch({ rows: createStoredRows({ scene: ONE_NOTE_SCENE }) });
   const center = await app.locatePoint(0.625, 0.5);
   await app.press('MUTE');
   await expect.poll(() => readDiscColor(page, center)).toBe(typeColors.I);

@@ -1,8 +1,8 @@
 import { typeColors } from '@/theme/tokens';
 
-import { createRows } from './support/AppPage';
 import { expect, test } from './support/fixtures';
 import { readDiscColor } from './support/pixels';
+import { createStoredRows } from './support/storedRows';
 import { createLayers, createTrigger } from '../dev/sceneFactories';
 
 test('a trigger dragged on a spinning layer stays under the resting finger', async ({
@@ -14,7 +14,7 @@ test('a trigger dragged on a spinning layer stays under the resting finger', asy
     playheads: [],
     layers: createLayers({ A: { angleDeg: 70, speedDegPerSec: 60 } }),
   };
-  await app.launch({ rows: createRows({ scene: { geometry } }) });
+  await app.launch({ rows: createStoredRows({ scene: { geometry } }) });
   await app.press('EDIT', 'Run');
   const end = await app.locatePoint(0.8, 0.3);
   await app.beginDrag([await app.locatePoint(0.5, 0.5)], [end]);
@@ -40,7 +40,7 @@ test('the dial follows a spinning layer', async ({ app }) => {
     playheads: [],
     layers: createLayers({ A: { speedDegPerSec: 20 } }),
   };
-  await app.launch({ rows: createRows({ scene: { geometry } }) });
+  await app.launch({ rows: createStoredRows({ scene: { geometry } }) });
   await app.press('SPIN', 'Run');
   await expect(app.getControl('Layer A angle').locator('input')).toHaveValue(/^\d{2,3}°$/);
 });
@@ -67,7 +67,7 @@ test('the rate slider snaps to a detent', async ({ app }) => {
 });
 
 test('two MOD sliders move at once', async ({ app }) => {
-  await app.launch({ rows: createRows({}) });
+  await app.launch({ rows: createStoredRows({}) });
   await app.press('MOD');
   const first = app.getControl('Mod wheel, channel 1');
   const tenth = app.getControl('Mod wheel, channel 10');

@@ -1,13 +1,14 @@
-import { createRows, MODE_LABELS } from './support/AppPage';
+import { MODE_LABELS } from './support/AppPage';
 import { installCounters, measureCounters } from './support/counters';
 import { expect, test } from './support/fixtures';
+import { createStoredRows } from './support/storedRows';
 import { createRandomScene } from '../dev/sceneFactories';
 
 const scene = createRandomScene({ seed: 'rendering', triggerCount: 24, playheadCount: 2 });
 
 test.beforeEach(async ({ app, page }) => {
   await installCounters(page);
-  await app.launch({ rows: createRows({ scene }) });
+  await app.launch({ rows: createStoredRows({ scene }) });
 });
 
 test('every mode draws steady playback without a React commit', async ({ app, page }) => {

@@ -6,7 +6,7 @@ import { createIntegerSequence } from '@/core/math';
 import { DEFAULT_PITCH_TABLE } from '@/core/pitch/pitchTable';
 
 import { createLayers, createPlayhead, createTrigger } from '../../dev/sceneFactories';
-import { createRows } from '../support/AppPage';
+import { createStoredRows } from '../support/storedRows';
 
 const GOLDEN_ANGLE_DEG = 137.5;
 
@@ -79,7 +79,7 @@ const SAMPLE_PRESETS = [
 }));
 
 export function createSampleRows({ scene = SAMPLE_SCENE, settings } = {}) {
-  return createRows({
+  return createStoredRows({
     scene,
     settings: { ...SAMPLE_SETTINGS, ...settings },
     presets: SAMPLE_PRESETS,

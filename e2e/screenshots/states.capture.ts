@@ -3,8 +3,8 @@ import { ROW_KEYS } from '@/storage/rowKeys';
 import { createSampleRows, SAMPLE_SCENE } from './sampleRows';
 import { saveScreenshot } from './saveScreenshot';
 import { createRandomScene } from '../../dev/sceneFactories';
-import { createRows } from '../support/AppPage';
 import { test } from '../support/fixtures';
+import { createStoredRows } from '../support/storedRows';
 
 const TABLET = { width: 1180, height: 820 };
 const PHONE = { width: 844, height: 390 };
@@ -26,7 +26,7 @@ for (const viewport of [TABLET, PHONE]) {
     test.use({ viewport });
 
     test('empty states and first steps', async ({ app }) => {
-      await app.launch({ rows: createRows({ settings: { midiOutputId: null } }) });
+      await app.launch({ rows: createStoredRows({ settings: { midiOutputId: null } }) });
       await captureState(app, 'empty-note');
       await captureState(app, 'empty-edit', ['EDIT']);
       await captureState(app, 'empty-mute', ['MUTE']);
@@ -57,7 +57,7 @@ for (const viewport of [TABLET, PHONE]) {
 
     test('a full plane', async ({ app }) => {
       const scene = createRandomScene({ seed: 'full', triggerCount: 256, playheadCount: 16 });
-      await app.launch({ rows: createRows({ scene }) });
+      await app.launch({ rows: createStoredRows({ scene }) });
       await app.press('Run');
       await app.tapPlane(0.5, 0.5);
       await captureState(app, 'limit-reached');

@@ -1,9 +1,3 @@
-import { DEFAULT_SETTINGS } from '@/core/settings';
-import { serializeRow } from '@/storage/rowFormat';
-import { ROW_KEYS } from '@/storage/rowKeys';
-
-import { DESK_SYNTH } from '../../dev/FakeMidiOutput';
-
 export const MODE_LABELS = [
   'PLAY',
   'NOTE',
@@ -17,22 +11,6 @@ export const MODE_LABELS = [
   'READ',
   'MOD',
 ];
-
-/** Returns the stored rows of a returning user, whose output is Desk synth. */
-export function createRows({ scene, settings, presets = [] }) {
-  const rows = {
-    [ROW_KEYS.settings]: {
-      ...DEFAULT_SETTINGS,
-      midiOutputId: DESK_SYNTH.id,
-      smallScreenNoticeSeen: true,
-      ...settings,
-    },
-    ...(scene && { [ROW_KEYS.geometry]: scene.geometry }),
-    ...(scene?.pitch && { [ROW_KEYS.pitch]: scene.pitch }),
-    ...Object.fromEntries(presets.map((preset) => [ROW_KEYS.getPresetKey(preset.slot), preset])),
-  };
-  return Object.fromEntries(Object.entries(rows).map(([key, value]) => [key, serializeRow(value)]));
-}
 
 /** Drives the preview's production export with real pointer input. */
 export class AppPage {
