@@ -12,7 +12,7 @@ import { NOTE_LENGTHS_BEATS, NOTE_TYPES, type Trigger } from '@/core/geometry/tr
 import { createIntegerSequence } from '@/core/math';
 import { DEFAULT_PITCH_TABLE } from '@/core/pitch/pitchTable';
 import { pickRandom } from '@/core/random';
-import type { Scene } from '@/core/scene';
+import type { Geometry, Scene } from '@/core/scene';
 import { alea } from 'seedrandom';
 
 let createdObjectCount = 0;
@@ -46,11 +46,32 @@ export function createPlayhead(fields: Partial<Playhead> = {}): Playhead {
   };
 }
 
-export function createLayers(fields: Partial<Record<LayerId, Partial<LayerState>>>): LayerState[] {
+type LayerFields = Partial<Record<LayerId, Partial<LayerState>>>;
+
+export function createLayers(fields: LayerFields): LayerState[] {
   return DEFAULT_LAYERS.map((state) => ({ ...state, ...fields[state.layer] }));
 }
 
-export interface RandomSceneOptions {
+interface GeometryFields {
+  readonly triggers?: readonly Partial<Trigger>[];
+  readonly playheads?: readonly Partial<Playhead>[];
+  readonly layers?: LayerFields;
+}
+
+/** Completes each object with its defaults. An omitted list holds one default object. */
+export function createTestGeometry({
+  triggers = [{}],
+  playheads = [{}],
+  layers = {},
+}: GeometryFields): Geometry {
+  return {
+    triggers: triggers.map((fields) => createTrigger(fields)),
+    playheads: playheads.map((fields) => createPlayhead(fields)),
+    layers: createLayers(layers),
+  };
+}
+
+interface RandomSceneOptions {
   readonly seed: string;
   readonly triggerCount: number;
   readonly playheadCount: number;

@@ -13,18 +13,12 @@ import {
 import { advanceClock } from '../support/fakeTime';
 import { dragOnPlane, tapPlane, touchPlane } from '../support/gestures';
 import { getNoteOffsetsMs, getSentPitches, ONE_NOTE_SCENE, runPlayback } from '../support/playback';
-import { renderScene } from '../support/renderApp';
+import { renderMode } from '../support/renderApp';
 import { getPlayheads, getTriggers, matchPoint, readPlaneColor } from '../support/timeplane';
-
-async function openEditMode(scene = ONE_NOTE_SCENE) {
-  const { midiOutput } = await renderScene(scene);
-  await pressControl('EDIT');
-  return midiOutput;
-}
 
 describe('dragging', () => {
   test('a drag is not snapped', async () => {
-    await openEditMode({ ...ONE_NOTE_SCENE, settings: { gridSnap: true } });
+    await renderMode('EDIT', { ...ONE_NOTE_SCENE, settings: { gridSnap: true } });
 
     await dragOnPlane([0.625, 0.5], [0.33, 0.61]);
 
@@ -32,7 +26,7 @@ describe('dragging', () => {
   });
 
   test('two fingers drag two objects at once', async () => {
-    await openEditMode();
+    await renderMode('EDIT', ONE_NOTE_SCENE);
     const triggerPointer = await touchPlane(0.625, 0.5);
     const playheadPointer = await touchPlane(0.5, 0.5);
 
@@ -46,7 +40,7 @@ describe('dragging', () => {
   });
 
   test('on a rotated layer, a trigger is picked and dropped where it is drawn', async () => {
-    await openEditMode({
+    await renderMode('EDIT', {
       triggers: [createTrigger({ x: 0.8, y: 0.5 })],
       layers: createLayers({ A: { angleDeg: 90 } }),
     });
@@ -58,7 +52,7 @@ describe('dragging', () => {
   });
 
   test('on a spinning layer, a trigger stays under the finger and then turns from there', async () => {
-    await openEditMode({
+    await renderMode('EDIT', {
       triggers: [createTrigger({ x: 0.8, y: 0.5 })],
       layers: createLayers({ A: { speedDegPerSec: 60 } }),
     });
@@ -77,7 +71,7 @@ describe('dragging', () => {
 
 describe('selecting', () => {
   test('a tap on nothing deselects', async () => {
-    await openEditMode();
+    await renderMode('EDIT', ONE_NOTE_SCENE);
     await tapPlane(0.625, 0.5);
     expect(screen.getByRole('heading')).toHaveTextContent('Trigger');
 
@@ -87,7 +81,9 @@ describe('selecting', () => {
   });
 
   test('repeated taps cycle through overlapping objects', async () => {
-    await openEditMode({ triggers: ['I', 'II', 'III'].map((type) => createTrigger({ type })) });
+    await renderMode('EDIT', {
+      triggers: ['I', 'II', 'III'].map((type) => createTrigger({ type })),
+    });
     const selectedTypes = [];
 
     for (let tapIndex = 0; tapIndex < 4; tapIndex++) {
@@ -99,7 +95,7 @@ describe('selecting', () => {
   });
 
   test('a trigger that has rotated out of the square is selected at the edge', async () => {
-    await openEditMode({
+    await renderMode('EDIT', {
       triggers: [createTrigger({ x: 1, y: 0 })],
       layers: createLayers({ A: { angleDeg: 45 } }),
     });
@@ -112,7 +108,7 @@ describe('selecting', () => {
 
 describe('the fields of a selection', () => {
   test('the type and length of a trigger change its note', async () => {
-    const midiOutput = await openEditMode();
+    const midiOutput = await renderMode('EDIT', ONE_NOTE_SCENE);
     await tapPlane(0.625, 0.5);
 
     await pressControls('Type V', 'Note length 1/16');
@@ -123,7 +119,7 @@ describe('the fields of a selection', () => {
   });
 
   test('a change of layer leaves a trigger where it is on screen', async () => {
-    await openEditMode({ ...ONE_NOTE_SCENE, layers: createLayers({ B: { angleDeg: 120 } }) });
+    await renderMode('EDIT', { ...ONE_NOTE_SCENE, layers: createLayers({ B: { angleDeg: 120 } }) });
     await tapPlane(0.625, 0.5);
 
     await pressControl('Layer B');
@@ -132,7 +128,7 @@ describe('the fields of a selection', () => {
   });
 
   test('the octave and channel of a playhead change its notes', async () => {
-    const midiOutput = await openEditMode();
+    const midiOutput = await renderMode('EDIT', ONE_NOTE_SCENE);
     await tapPlane(0.5, 0.5);
 
     await pressControls('Octave +1', 'Octave 0', 'Channel 3', 'Channel 1');
@@ -144,7 +140,7 @@ describe('the fields of a selection', () => {
 
 describe('the clock', () => {
   test('the slider sets the tempo of playback', async () => {
-    const midiOutput = await openEditMode();
+    const midiOutput = await renderMode('EDIT', ONE_NOTE_SCENE);
 
     await moveSlider('Tempo', 1);
     const runMs = await runPlayback(300);
@@ -154,7 +150,7 @@ describe('the clock', () => {
   });
 
   test('a held stepper steps at 400 ms and every 80 ms until its release', async () => {
-    await openEditMode();
+    await renderMode('EDIT', ONE_NOTE_SCENE);
 
     await holdControl('Increase BPM', 760);
     await advanceClock(400);
@@ -163,7 +159,7 @@ describe('the clock', () => {
   });
 
   test('a stepper that is held to its limit stops repeating', async () => {
-    await openEditMode({ settings: { bpm: 298 } });
+    await renderMode('EDIT', { settings: { bpm: 298 } });
     await holdControl('Increase BPM', 760);
     expect(screen.getByLabelText('Increase BPM')).toBeDisabled();
 
@@ -174,7 +170,7 @@ describe('the clock', () => {
   });
 
   test('Quantize notes delays a note to the next beat', async () => {
-    const midiOutput = await openEditMode({
+    const midiOutput = await renderMode('EDIT', {
       ...ONE_NOTE_SCENE,
       triggers: [createTrigger({ x: 0.55 })],
     });
@@ -187,7 +183,7 @@ describe('the clock', () => {
 
   test('Start waves on Bar delays the restart of a loop to the next bar', async () => {
     const playheads = [createPlayhead({ looping: true, reachOpts: [0.25] })];
-    const midiOutput = await openEditMode({ ...ONE_NOTE_SCENE, playheads });
+    const midiOutput = await renderMode('EDIT', { ...ONE_NOTE_SCENE, playheads });
 
     await pressControl('Start waves on Bar');
     const runMs = await runPlayback(2600);

@@ -4,20 +4,14 @@ import { createPlayhead } from '../../../dev/sceneFactories';
 import { getAdjustable, pressControl } from '../support/controls';
 import { advanceClock } from '../support/fakeTime';
 import { touchModSlider } from '../support/gestures';
-import { renderScene } from '../support/renderApp';
-
-async function openModMode(scene) {
-  const { midiOutput } = await renderScene(scene);
-  await pressControl('MOD');
-  return midiOutput;
-}
+import { renderMode } from '../support/renderApp';
 
 function getSentBytes(midiOutput) {
   return midiOutput.messages.map(({ bytes }) => bytes);
 }
 
 test('a slider sends CC 1 on its own channel, whatever the channel offset', async () => {
-  const midiOutput = await openModMode({ settings: { channelOffset: 5 } });
+  const midiOutput = await renderMode('MOD', { settings: { channelOffset: 5 } });
 
   await touchModSlider(3, 1);
 
@@ -26,7 +20,7 @@ test('a slider sends CC 1 on its own channel, whatever the channel offset', asyn
 });
 
 test('two sliders move at once, and each ends on its final value', async () => {
-  const midiOutput = await openModMode();
+  const midiOutput = await renderMode('MOD');
   const firstPointer = await touchModSlider(1, 1);
   const secondPointer = await touchModSlider(16, 0.501);
 
@@ -44,14 +38,16 @@ test('two sliders move at once, and each ends on its final value', async () => {
 });
 
 test('stored values are shown but not sent', async () => {
-  const midiOutput = await openModMode({ settings: { modValues: Array(16).fill(40) } });
+  const midiOutput = await renderMode('MOD', { settings: { modValues: Array(16).fill(40) } });
 
   expect(screen.getAllByRole('adjustable', { value: { now: 40 } })).toHaveLength(16);
   expect(midiOutput.messages).toEqual([]);
 });
 
 test('Reset sends 0 on the raised channels only', async () => {
-  const midiOutput = await openModMode({ settings: { modValues: Array(16).fill(0).with(1, 90) } });
+  const midiOutput = await renderMode('MOD', {
+    settings: { modValues: Array(16).fill(0).with(1, 90) },
+  });
 
   await pressControl('Reset all to 0');
 
@@ -59,7 +55,7 @@ test('Reset sends 0 on the raised channels only', async () => {
 });
 
 test('the panel names the channels in use, after the offset', async () => {
-  await openModMode({
+  await renderMode('MOD', {
     playheads: [createPlayhead({ channelOpts: [1, 4, 16, 'mute'] })],
     settings: { channelOffset: 1 },
   });

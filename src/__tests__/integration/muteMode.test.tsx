@@ -4,7 +4,7 @@ import { createLayers, createPlayhead, createTrigger } from '../../../dev/sceneF
 import { pressControl } from '../support/controls';
 import { getPlaneSize, tapPlane } from '../support/gestures';
 import { getSentPitches, ONE_NOTE_SCENE, runPlayback } from '../support/playback';
-import { renderScene } from '../support/renderApp';
+import { renderMode } from '../support/renderApp';
 
 /** Plays pitches 60, 62 and 60 within 600 ms. Only the last is on layer B. */
 const SCENE = {
@@ -16,14 +16,8 @@ const SCENE = {
   playheads: [createPlayhead()],
 };
 
-async function openMuteMode(scene = SCENE) {
-  const { midiOutput } = await renderScene(scene);
-  await pressControl('MUTE');
-  return midiOutput;
-}
-
 test('a second tap unmutes a trigger', async () => {
-  await openMuteMode();
+  await renderMode('MUTE', SCENE);
 
   await tapPlane(0.4, 0.5);
   expect(screen.getByText('1 muted')).toBeOnTheScreen();
@@ -33,7 +27,7 @@ test('a second tap unmutes a trigger', async () => {
 });
 
 test('a trigger takes taps within 22 pt of its center', async () => {
-  await openMuteMode();
+  await renderMode('MUTE', SCENE);
 
   await tapPlane(0.4 - 23 / getPlaneSize(), 0.5);
   expect(screen.getByText('0 muted')).toBeOnTheScreen();
@@ -43,7 +37,7 @@ test('a trigger takes taps within 22 pt of its center', async () => {
 });
 
 test('a trigger on a spinning layer is tapped where it is drawn', async () => {
-  await openMuteMode({
+  await renderMode('MUTE', {
     triggers: [createTrigger({ x: 0.9, y: 0.5 })],
     layers: createLayers({ A: { speedDegPerSec: 60 } }),
   });
@@ -58,7 +52,7 @@ test.each([
   ['Mute type I', [62]],
   ['Mute layer B', [60, 62]],
 ])('%s leaves the pitches %j', async (name, expectedPitches) => {
-  const midiOutput = await openMuteMode();
+  const midiOutput = await renderMode('MUTE', SCENE);
 
   await pressControl(name);
   await runPlayback(700);
@@ -68,7 +62,7 @@ test.each([
 });
 
 test('a partly muted type is muted whole by one press, and unmuted by the next', async () => {
-  await openMuteMode();
+  await renderMode('MUTE', SCENE);
   await tapPlane(0.55, 0.5);
   expect(screen.getByLabelText('Mute type I')).toHaveTextContent(/1\/2/);
 
@@ -80,7 +74,7 @@ test('a partly muted type is muted whole by one press, and unmuted by the next',
 });
 
 test('controls with nothing to act on are disabled', async () => {
-  await openMuteMode(ONE_NOTE_SCENE);
+  await renderMode('MUTE', ONE_NOTE_SCENE);
 
   expect(screen.getByLabelText('Unmute all')).toBeDisabled();
   expect(screen.getByLabelText('Mute type II')).toBeDisabled();

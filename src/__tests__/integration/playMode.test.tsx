@@ -12,18 +12,12 @@ import { hapticImpactSpy } from '../support/device';
 import { advanceClock, advanceToNextToast } from '../support/fakeTime';
 import { getPlaneSize, holdPlane, tapPlane, touchPlane } from '../support/gestures';
 import { getNoteOffsetsMs, getSentPitches, ONE_NOTE_SCENE, runPlayback } from '../support/playback';
-import { renderScene } from '../support/renderApp';
+import { renderMode } from '../support/renderApp';
 import { getPlaneContents, getPlayheads, matchPoint, readPlaneColor } from '../support/timeplane';
-
-async function openPlayMode(scene) {
-  const { midiOutput } = await renderScene(scene);
-  await pressControl('PLAY');
-  return midiOutput;
-}
 
 describe('placing a playhead', () => {
   test('a touch of 499 ms places a one-shot when it ends, with a haptic', async () => {
-    await openPlayMode();
+    await renderMode('PLAY');
 
     await holdPlane(0.4, 0.6, 499);
 
@@ -32,7 +26,7 @@ describe('placing a playhead', () => {
   });
 
   test('a hold places a loop at 500 ms with a haptic, and its release adds nothing', async () => {
-    await openPlayMode();
+    await renderMode('PLAY');
     const pointer = await touchPlane(0.4, 0.6);
 
     await advanceClock(500);
@@ -44,7 +38,7 @@ describe('placing a playhead', () => {
   });
 
   test('a ring fills clockwise around a held finger', async () => {
-    await openPlayMode();
+    await renderMode('PLAY');
     const ringRadius = 38 / getPlaneSize();
     await touchPlane(0.5, 0.5);
 
@@ -55,7 +49,7 @@ describe('placing a playhead', () => {
   });
 
   test('one finger can tap while another holds', async () => {
-    await openPlayMode();
+    await renderMode('PLAY');
     await touchPlane(0.2, 0.2);
     await advanceClock(300);
 
@@ -69,7 +63,7 @@ describe('placing a playhead', () => {
   });
 
   test('a change of mode abandons a hold', async () => {
-    await openPlayMode();
+    await renderMode('PLAY');
     const pointer = await touchPlane(0.2, 0.2);
 
     await pressControl('NOTE');
@@ -80,7 +74,7 @@ describe('placing a playhead', () => {
   });
 
   test('it snaps to the grid', async () => {
-    await openPlayMode({ settings: { gridSnap: true } });
+    await renderMode('PLAY', { settings: { gridSnap: true } });
 
     await tapPlane(0.33, 0.61);
 
@@ -88,7 +82,7 @@ describe('placing a playhead', () => {
   });
 
   test('a hold beyond 16 shows "Limit reached" and places nothing', async () => {
-    await openPlayMode({ playheads: Array.from({ length: 16 }, () => createPlayhead()) });
+    await renderMode('PLAY', { playheads: Array.from({ length: 16 }, () => createPlayhead()) });
 
     await holdPlane(0.2, 0.2);
     await advanceToNextToast();
@@ -101,7 +95,7 @@ describe('placing a playhead', () => {
 
 describe('options', () => {
   test('a new playhead takes every enabled chip', async () => {
-    await openPlayMode();
+    await renderMode('PLAY');
     await pressControls('Reach 25%', 'Length ×4', 'Octave -2', 'Divider 3', 'Channel Mute');
     await pressControls('Rotate 45°', 'Rotate layer A+B');
 
@@ -121,7 +115,7 @@ describe('options', () => {
   });
 
   test('the last enabled chip of a row stays on', async () => {
-    await openPlayMode();
+    await renderMode('PLAY');
 
     await pressControl('Reach 50%');
 
@@ -129,7 +123,7 @@ describe('options', () => {
   });
 
   test('a row with several chips on says when it picks', async () => {
-    await openPlayMode();
+    await renderMode('PLAY');
 
     await pressControl('Channel 2');
 
@@ -137,7 +131,7 @@ describe('options', () => {
   });
 
   test('rotate holds one angle, and a tap on it turns it off', async () => {
-    await openPlayMode();
+    await renderMode('PLAY');
     const getActiveAngles = () =>
       screen.queryAllByRole('checkbox', { name: /^Rotate/, checked: true }).map(getLabel);
 
@@ -151,7 +145,7 @@ describe('options', () => {
 
 describe('the rate slider', () => {
   test('is logarithmic, with detents at ×0.5, ×1 and ×2', async () => {
-    await openPlayMode();
+    await renderMode('PLAY');
     const valueTexts = [];
 
     for (const fraction of [0, 0.26, 0.49, 0.625, 0.76, 1]) {
@@ -163,7 +157,7 @@ describe('the rate slider', () => {
   });
 
   test('at ×2 halves the time to a note', async () => {
-    const midiOutput = await openPlayMode(ONE_NOTE_SCENE);
+    const midiOutput = await renderMode('PLAY', ONE_NOTE_SCENE);
     await moveSlider('Rate', 0.75);
 
     const runMs = await runPlayback(300);
@@ -181,7 +175,7 @@ describe('a finished one-shot', () => {
   };
 
   test('starts again on a tap while running', async () => {
-    const midiOutput = await openPlayMode(scene);
+    const midiOutput = await renderMode('PLAY', scene);
     await runPlayback(800);
 
     await tapPlane(0.51, 0.5);
@@ -192,7 +186,7 @@ describe('a finished one-shot', () => {
   });
 
   test('does not take a tap while stopped, which places another playhead', async () => {
-    await openPlayMode(scene);
+    await renderMode('PLAY', scene);
     await runPlayback(800);
     await pressControl('Stop');
 
@@ -202,7 +196,7 @@ describe('a finished one-shot', () => {
   });
 
   test('brings up Clear finished, which removes it and keeps the loops', async () => {
-    await openPlayMode(scene);
+    await renderMode('PLAY', scene);
     await runPlayback(400);
     expect(screen.queryByLabelText('Clear finished')).not.toBeOnTheScreen();
 
@@ -214,7 +208,10 @@ describe('a finished one-shot', () => {
   });
 
   test('survives Clear finished after it was changed to a loop while stopped', async () => {
-    await openPlayMode({ ...scene, playheads: [createPlayhead(), createPlayhead({ x: 0.2 })] });
+    await renderMode('PLAY', {
+      ...scene,
+      playheads: [createPlayhead(), createPlayhead({ x: 0.2 })],
+    });
     await runPlayback(800);
     await pressControls('Stop', 'EDIT');
     await tapPlane(0.2, 0.5);

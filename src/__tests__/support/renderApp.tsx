@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 
 import { App } from '@/App';
 
+import { pressControl } from './controls';
 import { setWindowSize, TABLET } from './device';
 import { advanceClock } from './fakeTime';
 import { createLiveRows } from './storedRows';
@@ -41,6 +42,13 @@ export function renderScene({ midiOutput, windowSize, rows, settings, ...scene }
     settings: { midiOutputId: DESK_SYNTH.id, smallScreenNoticeSeen: true, ...settings },
   });
   return renderApp({ midiOutput, windowSize, rows: { ...liveRows, ...rows } });
+}
+
+/** Calls `renderScene`, presses the rail button `modeLabel` and returns the MIDI output. */
+export async function renderMode(modeLabel, scene) {
+  const { midiOutput } = await renderScene(scene);
+  await pressControl(modeLabel);
+  return midiOutput;
 }
 
 /** Terminates `app` without a save, and launches it again on the same key-value store. */

@@ -1,4 +1,4 @@
-import { createLayers, createPlayhead, createTrigger } from '../../../dev/sceneFactories';
+import { createTestGeometry } from '../../../dev/sceneFactories';
 import { startVirtualEngine } from '../../../dev/startVirtualEngine';
 
 /** Plays pitch 60 on channel 1 from 500 ms to 2,500 ms. */
@@ -15,17 +15,8 @@ afterEach(() => engine?.dispose());
  * Starts a stopped engine that is disposed after the test. Each option lists only the fields that
  * differ from the defaults, which play pitch 60 on channel 1 from 500 ms to 750 ms.
  */
-export async function loadStoppedScene({
-  triggers = [{}],
-  playheads = [{}],
-  layers = {},
-  ...options
-} = {}) {
-  const geometry = {
-    triggers: triggers.map((fields) => createTrigger(fields)),
-    playheads: playheads.map((fields) => createPlayhead(fields)),
-    layers: createLayers(layers),
-  };
+export async function loadStoppedScene({ triggers, playheads, layers, ...options } = {}) {
+  const geometry = createTestGeometry({ triggers, playheads, layers });
   engine = await startVirtualEngine({ geometry, ...options });
   return engine;
 }

@@ -1,3 +1,5 @@
+import { setImmediate as flushPromises } from 'node:timers/promises';
+
 import { setRoot } from '@/stores/edits/pitchEdits';
 import { undoEdit } from '@/stores/historyStore';
 import { setLayerAngle } from '@/stores/layerStore';
@@ -9,7 +11,6 @@ import { ROW_KEYS } from '../rowKeys';
 import {
   addTestTrigger,
   createFixtureStore,
-  flushPromises,
   launchStorage,
   takeNoticeTitles,
 } from './storageHarness';

@@ -1,3 +1,5 @@
+import { setImmediate as flushPromises } from 'node:timers/promises';
+
 import { addTrigger } from '@/stores/edits/triggerEdits';
 import { usePresetStore } from '@/stores/presetStore';
 
@@ -20,10 +22,6 @@ export function createFixtureStore(textsByKey = {}) {
 export function getFixtureValue(key) {
   const { version, ...value } = FIXTURE_ROWS[key];
   return value;
-}
-
-export function flushPromises() {
-  return new Promise((resolve) => setImmediate(resolve));
 }
 
 /** Opens `keyValueStore` as a newly launched process does. */

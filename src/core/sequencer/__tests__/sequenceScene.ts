@@ -1,7 +1,7 @@
 import { DEFAULT_PITCH_TABLE } from '@/core/pitch/pitchTable';
 import { DEFAULT_SETTINGS } from '@/core/settings';
 
-import { createLayers, createPlayhead, createTrigger } from '../../../../dev/sceneFactories';
+import { createTestGeometry } from '../../../../dev/sceneFactories';
 import { createSequencerEvents } from '../events';
 import { Sequencer } from '../Sequencer';
 
@@ -11,20 +11,10 @@ import { Sequencer } from '../Sequencer';
  */
 export function sequenceScene(
   durationMs,
-  {
-    triggers = [{}],
-    playheads = [{}],
-    layers = {},
-    pitch,
-    settings,
-    random = () => 0,
-    windowMs = 20,
-  } = {}
+  { triggers, playheads, layers, pitch, settings, random = () => 0, windowMs = 20 } = {}
 ) {
   const input = {
-    triggers: triggers.map((fields) => createTrigger(fields)),
-    playheads: playheads.map((fields) => createPlayhead(fields)),
-    layers: createLayers(layers),
+    ...createTestGeometry({ triggers, playheads, layers }),
     pitch: { ...DEFAULT_PITCH_TABLE, ...pitch },
     settings: { ...DEFAULT_SETTINGS, ...settings },
     dragPoints: {},
