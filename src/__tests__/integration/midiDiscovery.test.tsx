@@ -104,11 +104,16 @@ describeOnPlatform('ios', 'on iOS', () => {
 });
 
 describeOnPlatform('android', 'on Android', () => {
-  test('the empty list points to Bluetooth, and there is no network session', async () => {
+  test('the empty list points to Bluetooth', async () => {
     await openEmptyMidiMode();
 
     const text = 'No MIDI outputs found — connect a device or pair one over Bluetooth.';
     expect(screen.getByText(text)).toBeOnTheScreen();
+  });
+
+  test('there is no network session switch', async () => {
+    await openEmptyMidiMode();
+
     expect(screen.queryByLabelText('Network session')).not.toBeOnTheScreen();
   });
 

@@ -38,10 +38,15 @@ async function openConnectedMidiMode(scene) {
 }
 
 describe('choosing an output', () => {
-  test('with none selected, the rail warns and the output actions are disabled', async () => {
+  test('with none selected, the rail warns', async () => {
     await openMidiMode();
 
     expect(screen.getByHintText('No output is selected')).toHaveAccessibleName('MIDI');
+  });
+
+  test('with none selected, the output actions are disabled', async () => {
+    await openMidiMode();
+
     expect(screen.getByRole('button', { name: 'Test note' })).toBeDisabled();
     expect(screen.getByRole('button', { name: 'All notes off' })).toBeDisabled();
   });
@@ -167,12 +172,17 @@ describe('two outputs named Synth', () => {
     return midiOutput;
   }
 
-  test('have different rows, and only the chosen one plays', async () => {
+  test('have different rows', async () => {
+    await selectSecondSynth();
+
+    expect(screen.getAllByRole('radio').map(getLabel)).toEqual(['Synth (1)', 'Synth (2)']);
+  });
+
+  test('only the chosen one plays', async () => {
     const midiOutput = await selectSecondSynth();
 
     await runPlayback(600);
 
-    expect(screen.getAllByRole('radio').map(getLabel)).toEqual(['Synth (1)', 'Synth (2)']);
     expect(getSentNoteOns(midiOutput)).toMatchObject([{ outputId: 'synth-2' }]);
   });
 

@@ -13,13 +13,20 @@ function getRootKeyLabels() {
 }
 
 describe('ROOT on a tablet', () => {
-  test('offers all 128 notes and marks the root', async () => {
+  test('offers all 128 notes', async () => {
     await renderApp();
 
     await pressControl('ROOT');
 
     const labels = getRootKeyLabels();
     expect([labels.length, labels[0], labels[127]]).toEqual([128, 'Root C-2', 'Root G8']);
+  });
+
+  test('marks the root', async () => {
+    await renderApp();
+
+    await pressControl('ROOT');
+
     expect(screen.getByRole('radio', { checked: true })).toHaveAccessibleName('Root C3');
   });
 
@@ -58,12 +65,19 @@ describe('ROOT on a phone', () => {
     expect(screen.getByLabelText('Increase octave')).toBeDisabled();
   });
 
-  test('a transpose button moves the root, and is disabled where it would leave 0-127', async () => {
+  test('a transpose button moves the root', async () => {
     await openRootMode(115);
 
     await pressControl('Transpose +7');
 
     expect(screen.getByText('MIDI note 122')).toBeOnTheScreen();
+  });
+
+  test('a transpose button becomes disabled when it would leave 0-127', async () => {
+    await openRootMode(115);
+
+    await pressControl('Transpose +7');
+
     expect(screen.getByLabelText('Transpose +5')).toBeEnabled();
     expect(screen.getByLabelText('Transpose +7')).toBeDisabled();
   });

@@ -15,6 +15,10 @@ import { getNoteOffsetsMs, getSentPitches, ONE_NOTE_SCENE, runPlayback } from '.
 import { renderMode } from '../support/renderApp';
 import { getPlaneContents, getPlayheads, matchPoint, readPlaneColor } from '../support/timeplane';
 
+function getActiveAngles() {
+  return screen.queryAllByRole('checkbox', { name: /^Rotate/, checked: true }).map(getLabel);
+}
+
 describe('placing a playhead', () => {
   test('a touch of 499 ms places a one-shot when it ends, with a haptic', async () => {
     await renderMode('PLAY');
@@ -130,13 +134,16 @@ describe('options', () => {
     expect(screen.getByText(/^random at each/)).toHaveTextContent('random at each hit');
   });
 
-  test('rotate holds one angle, and a tap on it turns it off', async () => {
+  test('rotate holds one angle', async () => {
     await renderMode('PLAY');
-    const getActiveAngles = () =>
-      screen.queryAllByRole('checkbox', { name: /^Rotate/, checked: true }).map(getLabel);
 
     await pressControls('Rotate 90°', 'Rotate 30°');
     expect(getActiveAngles()).toEqual(['Rotate 30°']);
+  });
+
+  test('a tap on the active rotate angle turns it off', async () => {
+    await renderMode('PLAY');
+    await pressControl('Rotate 30°');
 
     await pressControl('Rotate 30°');
     expect(getActiveAngles()).toEqual([]);

@@ -10,17 +10,25 @@ import { renderApp, renderScene } from '../support/renderApp';
 import { getDialAngleDeg, getPlaneContents, getTriggers, matchPoint } from '../support/timeplane';
 
 describe('the history buttons', () => {
-  test('undo and redo a placement, and are disabled with no step to take', async () => {
+  test('undo and redo a placement', async () => {
     await renderApp();
+    await tapPlane(0.3, 0.3);
+
+    await pressControl('Undo');
+    expect(getPlaneContents()).toBe('0 triggers, 0 playheads');
+
+    await pressControl('Redo');
+    expect(getPlaneContents()).toBe('1 trigger, 0 playheads');
+  });
+
+  test('are disabled with no step to take', async () => {
+    await renderApp();
+
     await tapPlane(0.3, 0.3);
     expect(screen.getByLabelText('Redo')).toBeDisabled();
 
     await pressControl('Undo');
-    expect(getPlaneContents()).toBe('0 triggers, 0 playheads');
     expect(screen.getByLabelText('Undo')).toBeDisabled();
-
-    await pressControl('Redo');
-    expect(getPlaneContents()).toBe('1 trigger, 0 playheads');
   });
 
   test('one drag is one undo step', async () => {

@@ -69,12 +69,18 @@ describe('at launch', () => {
 });
 
 describe('choosing an output', () => {
-  test('shows it as connecting until it has opened, and saves it', async () => {
+  test('shows it as connecting until it has opened', async () => {
     const { selector } = await startSelector();
     selector.selectOutput(DESK_SYNTH);
     expect(getConnection().status).toBe('connecting');
     await flushPromises();
     expect(getConnection().status).toBe('connected');
+  });
+
+  test('saves its id in the settings', async () => {
+    const { selector } = await startSelector();
+    selector.selectOutput(DESK_SYNTH);
+    await flushPromises();
     expect(usePreferencesStore.getState().midiOutputId).toBe('desk-synth');
   });
 

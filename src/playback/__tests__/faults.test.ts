@@ -129,16 +129,24 @@ test('a send that throws drops that message only', async () => {
   ]);
 });
 
-test('a note out of range sends nothing, and is reported at most once in 10 s', async () => {
-  const { clock, midiOutput } = await playSceneUntil(10_000, {
+describe('a note out of range', () => {
+  const HIGH_NOTE_SCENE = {
     pitch: { ...DEFAULT_PITCH_TABLE, root: 127 },
     triggers: [{ type: 'II' }],
     playheads: [{ looping: true }],
+  };
+
+  test('sends nothing', async () => {
+    const { midiOutput } = await playSceneUntil(10_000, HIGH_NOTE_SCENE);
+    expect(midiOutput.messages).toEqual([]);
   });
-  expect(midiOutput.messages).toEqual([]);
-  expect(takePendingNotices()).toMatchObject([
-    { detail: 'Type II is too high for MIDI. Check it in PITCH.' },
-  ]);
-  clock.advanceTo(12_000);
-  expect(takePendingNotices()).toHaveLength(1);
+
+  test('is reported at most once in 10 s', async () => {
+    const { clock } = await playSceneUntil(10_000, HIGH_NOTE_SCENE);
+    expect(takePendingNotices()).toMatchObject([
+      { detail: 'Type II is too high for MIDI. Check it in PITCH.' },
+    ]);
+    clock.advanceTo(12_000);
+    expect(takePendingNotices()).toHaveLength(1);
+  });
 });

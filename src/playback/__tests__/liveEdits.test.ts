@@ -112,12 +112,23 @@ describe('a trigger', () => {
   });
 });
 
-test('Flip and spin are written to the stores without an undo step', async () => {
-  await playSceneUntil(920, {
-    playheads: [{ channelOpts: ['flip'] }],
-    layers: { B: { speedDegPerSec: -60 } },
+describe('playback with Flip and spin', () => {
+  beforeEach(() =>
+    playSceneUntil(920, {
+      playheads: [{ channelOpts: ['flip'] }],
+      layers: { B: { speedDegPerSec: -60 } },
+    })
+  );
+
+  test('writes the flipped mute to the scene', () => {
+    expect(useSceneStore.getState().triggers).toMatchObject([{ muted: true }]);
   });
-  expect(useSceneStore.getState().triggers).toMatchObject([{ muted: true }]);
-  expect(getScene().geometry.layers).toMatchObject([{ angleDeg: 0 }, { angleDeg: 300 }]);
-  expect(useHistoryStore.getState().undoSteps).toEqual([]);
+
+  test('writes the layer angles to the scene', () => {
+    expect(getScene().geometry.layers).toMatchObject([{ angleDeg: 0 }, { angleDeg: 300 }]);
+  });
+
+  test('adds no undo step', () => {
+    expect(useHistoryStore.getState().undoSteps).toEqual([]);
+  });
 });
