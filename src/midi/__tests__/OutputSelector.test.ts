@@ -203,3 +203,34 @@ test('a network session that fails to start is switched off again, and the user 
     { title: 'The network session couldn’t be turned on' },
   ]);
 });
+
+describe('switching off the network session of the selected output', () => {
+  let midiOutput;
+  let selector;
+
+  beforeEach(async () => {
+    ({ midiOutput, selector } = await startSelector({
+      networkSessionEnabled: true,
+      midiOutputId: 'network-session',
+    }));
+    jest.useFakeTimers();
+    void selector.setNetworkSessionEnabled(false);
+  });
+
+  afterEach(() => {
+    jest.useRealTimers();
+  });
+
+  test('ends the session after 200 ms, when the queued note-offs have been delivered', async () => {
+    await jest.advanceTimersByTimeAsync(199);
+    expect(midiOutput.hasOutput('network-session')).toBe(true);
+    await jest.advanceTimersByTimeAsync(1);
+    expect(midiOutput.hasOutput('network-session')).toBe(false);
+  });
+
+  test('keeps the session if it is switched on again within that time', async () => {
+    await selector.setNetworkSessionEnabled(true);
+    await jest.advanceTimersByTimeAsync(200);
+    expect(midiOutput.hasOutput('network-session')).toBe(true);
+  });
+});

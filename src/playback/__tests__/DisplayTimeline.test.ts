@@ -131,6 +131,15 @@ describe('a flash', () => {
     expect(updates.flashes).toMatchObject(expectedFlashes);
   });
 
+  test('is published only for the first hit on a trigger in one tick', async () => {
+    const { clock, timeline } = await playSceneUntil(0, {
+      playheads: [{ id: 'first' }, { id: 'second' }],
+    });
+    const updates = recordUpdates(timeline);
+    clock.advanceTo(800);
+    expect(updates.flashes).toMatchObject([{ playheadId: 'first' }]);
+  });
+
   test('appears with no output selected', async () => {
     const { clock, midiOutput, timeline } = await playSceneUntil(0);
     midiOutput.disconnectOutput('desk-synth');

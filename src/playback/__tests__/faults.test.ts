@@ -141,6 +141,16 @@ describe('a note out of range', () => {
     expect(midiOutput.messages).toEqual([]);
   });
 
+  test('is reported as too low if it is below 0', async () => {
+    await playSceneUntil(600, {
+      pitch: { ...DEFAULT_PITCH_TABLE, root: 11 },
+      playheads: [{ octaveOpts: [-1] }],
+    });
+    expect(takePendingNotices()).toMatchObject([
+      { detail: 'Type I is too low for MIDI. Check it in PITCH.' },
+    ]);
+  });
+
   test('is reported at most once in 10 s', async () => {
     const { clock } = await playSceneUntil(10_000, HIGH_NOTE_SCENE);
     expect(takePendingNotices()).toMatchObject([

@@ -50,6 +50,17 @@ describe('Run', () => {
     expect(getNoteOnTimesMs(midiOutput)).toEqual(expectedMs);
   });
 
+  test('a message is sent at least 60 ms ahead, whatever its phase against the ticks', async () => {
+    // One hit every 7 ms from 500 ms on.
+    const triggers = Array.from({ length: 20 }, (_, index) => ({ x: 0.625 + index * 0.00175 }));
+    const { clock, midiOutput } = await playSceneUntil(0, { triggers });
+    const leadTimesMs = [];
+    midiOutput.send = (_, timestampMs) => leadTimesMs.push(timestampMs - clock.getTimeMs());
+    clock.advanceTo(1000);
+    expect(leadTimesMs).toHaveLength(40);
+    expect(Math.min(...leadTimesMs)).toBeGreaterThanOrEqual(60);
+  });
+
   test('a note-off precedes a note-on with the same timestamp', async () => {
     const { midiOutput } = await playSceneUntil(800, { triggers: [{}, { x: 0.6875, type: 'II' }] });
     expect(getSentNoteMessages(midiOutput).slice(1)).toMatchObject([
@@ -85,6 +96,14 @@ describe('Stop', () => {
       [1000, 0x80, 60, 0],
       [1000, 0xb0, 123, 0],
     ]);
+  });
+
+  test('sends no CC 123 on a channel that only an earlier run used', async () => {
+    const { midiOutput, scheduler } = await playSceneUntil(1000);
+    scheduler.stopPlayback();
+    scheduler.startPlayback();
+    scheduler.stopPlayback();
+    expect(getSentControlChanges(midiOutput, 123)).toHaveLength(1);
   });
 
   test('at 490 ms stamps the note-off no earlier than the note-on already sent', async () => {

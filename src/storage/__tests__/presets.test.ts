@@ -80,6 +80,12 @@ test('reading a preset keeps the tempo and the rate', async () => {
   expect(usePreferencesStore.getState()).toMatchObject({ bpm: 200, rate: 3 });
 });
 
+test('a row that was copied to another key takes the slot of that key', async () => {
+  await launchStorage(createFixtureStore({ [ROW_KEYS.getPresetKey(7)]: ORIGINAL_TEXT }));
+
+  expect(getSlot(7).preset).toMatchObject({ slot: 7, name: 'Bass' });
+});
+
 describe('one truncated row among three presets', () => {
   let store;
 
