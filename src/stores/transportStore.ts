@@ -17,7 +17,7 @@ export const useTransportStore = create<TransportState>(() => ({
   finishedPlayheadIds: [],
 }));
 
-/** A one-shot that was changed to a loop while stopped stays in `finishedIds` until the next Run. */
+/** A one-shot that becomes a loop while stopped stays in `finishedIds` until the next Run. */
 export function isFinishedOneShot(
   { id, looping }: Playhead,
   finishedIds: readonly string[]
