@@ -1,6 +1,6 @@
-import { App } from '@/App';
 import type { ReactElement } from 'react';
 
+import { App } from '@/App';
 
 import { MidiMonitor } from './monitor/MidiMonitor';
 import { keyValueStore, midiOutput } from './previewAdapters';

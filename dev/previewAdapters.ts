@@ -1,6 +1,6 @@
-import type { KeyValueStore } from '@/storage/KeyValueStore';
 import sqliteStore from 'expo-sqlite/kv-store';
 
+import type { KeyValueStore } from '@/storage/KeyValueStore';
 
 import { DESK_SYNTH, FakeMidiOutput, POCKET_KEYS } from './FakeMidiOutput';
 

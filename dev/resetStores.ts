@@ -1,3 +1,4 @@
+import type { StoreApi } from 'zustand';
 
 import { useOutputStore } from '@/midi/outputStore';
 import { useEditorStore } from '@/stores/editorStore';
@@ -9,7 +10,6 @@ import { usePresetStore } from '@/stores/presetStore';
 import { useSceneStore } from '@/stores/sceneStore';
 import { useTouchStore } from '@/stores/touchStore';
 import { useTransportStore } from '@/stores/transportStore';
-import type { StoreApi } from 'zustand';
 
 function resetStore<State>(store: StoreApi<State>): void {
   store.setState(store.getInitialState(), true);

@@ -1,3 +1,5 @@
+import { alea } from 'seedrandom';
+
 import { CHANNELS } from '@/core/channels';
 import { DEFAULT_LAYERS, LAYER_IDS, type LayerId, type LayerState } from '@/core/geometry/layer';
 import {
@@ -13,7 +15,6 @@ import { createIntegerSequence } from '@/core/math';
 import { DEFAULT_PITCH_TABLE } from '@/core/pitch/pitchTable';
 import { pickRandom } from '@/core/random';
 import type { Geometry, Scene } from '@/core/scene';
-import { alea } from 'seedrandom';
 
 let createdObjectCount = 0;
 

@@ -1,3 +1,5 @@
+import { alea } from 'seedrandom';
+
 import type { PitchTable } from '@/core/pitch/pitchTable';
 import type { RandomSource } from '@/core/random';
 import type { Geometry } from '@/core/scene';
@@ -7,7 +9,6 @@ import type { Clock } from '@/playback/Clock';
 import { type Engine, startEngine } from '@/playback/startEngine';
 import { usePreferencesStore } from '@/stores/preferencesStore';
 import { applySceneChanges } from '@/stores/sceneStore';
-import { alea } from 'seedrandom';
 
 import { DESK_SYNTH, FakeMidiOutput } from './FakeMidiOutput';
 import { resetStores } from './resetStores';

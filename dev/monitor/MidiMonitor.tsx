@@ -1,10 +1,11 @@
+import { type ReactElement, useEffect, useState } from 'react';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { shallow } from 'zustand/shallow';
+
 import { AppText } from '@/components/common/AppText';
 import { createSelectedStyle } from '@/theme/colors';
 import { surfaces } from '@/theme/surfaces';
 import { layerColors, palette, radii, space } from '@/theme/tokens';
-import { type ReactElement, useEffect, useState } from 'react';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { shallow } from 'zustand/shallow';
 
 import { midiOutput } from '../previewAdapters';
 import { describeMessage } from './describeMessage';
