@@ -44,7 +44,7 @@ test('a trigger lights when its note is due, not when the note is sent', async (
   const center = await app.locatePoint(0.625, 0.5);
   const haloPoint = { x: center.x + 20, y: center.y };
   const runButton = await app.locatePoint(0.5, 0.5, app.getControl('Run'));
-  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 60_000);
+  await app.pauseClock();
   await page.mouse.click(runButton.x, runButton.y);
 
   await page.clock.runFor(480);

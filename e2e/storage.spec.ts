@@ -37,3 +37,21 @@ test('a preset survives a reload', async ({ app, page }) => {
   await app.press('READ', /^Slot 3, Café <b>nuit<\/b> 🎹/);
   await expect(page.getByRole('dialog')).toContainText('1 trigger · 0 playheads · root C3');
 });
+
+test('the second tap of a double tap does not confirm an erase', async ({ app, page }) => {
+  await page.clock.install();
+  await app.launch();
+  await app.press('WRITE', 'Slot 1, empty', 'Save', 'WRITE', /^Slot 1, Preset 1/);
+  const eraseButton = await app.locatePoint(0.5, 0.5, app.getControl('Erase'));
+  await app.press('Cancel');
+  const slot = await app.locatePoint(0.5, 0.5, app.getControl(/^Slot 1,/));
+
+  await app.pauseClock();
+  await page.mouse.click(slot.x, slot.y);
+  await page.clock.runFor(150);
+  await page.mouse.click(eraseButton.x, eraseButton.y);
+  await page.clock.runFor(500);
+
+  await expect(page.getByRole('dialog')).toContainText('Erase “Preset 1”?');
+  expect(await app.readStoredRow(ROW_KEYS.getPresetKey(0))).toMatchObject({ name: 'Preset 1' });
+});

@@ -36,6 +36,11 @@ export class AppPage {
     await this.getControl('Run').waitFor();
   }
 
+  /** Requires `page.clock.install()` before the launch. */
+  async pauseClock() {
+    await this.page.clock.pauseAt((await this.page.evaluate(() => Date.now())) + 60_000);
+  }
+
   getControl(label) {
     return this.page.getByLabel(label, { exact: true }).last();
   }

@@ -8,6 +8,7 @@ import { surfaces } from '@/theme/surfaces';
 import { palette, radii, sizes, space } from '@/theme/tokens';
 
 import { AppText } from './AppText';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { FadeInView } from './FadeInView';
 import type { IconGlyph } from './Icon';
 import { IconDisc } from './IconDisc';
@@ -83,6 +84,7 @@ export function AppDialog({ hasTextField, onDismiss, children }: AppDialogProps)
           </ScrollView>
         </FadeInView>
       </Modal>
+      <DoubleTapGuard />
     </Portal>
   );
 }
