@@ -80,3 +80,11 @@ test('controls with nothing to act on are disabled', async () => {
   expect(screen.getByLabelText('Mute type II')).toBeDisabled();
   expect(screen.getByLabelText('Mute layer B')).toBeDisabled();
 });
+
+test('one tap mutes all the triggers that are stacked on one point', async () => {
+  await renderMode('MUTE', { triggers: [createTrigger(), createTrigger({ type: 'III' })] });
+
+  await tapPlane(0.625, 0.5);
+
+  expect(screen.getByText('2 muted')).toBeOnTheScreen();
+});
