@@ -202,6 +202,17 @@ describe('a finished one-shot', () => {
     expect(screen.getByText('3 / 16')).toBeOnTheScreen();
   });
 
+  test('starts again on a tap that snaps to its origin', async () => {
+    await renderMode('PLAY', { ...scene, settings: { rate: 4, gridSnap: true } });
+    await runPlayback(800);
+
+    await tapPlane(0.55, 0.55);
+    await advanceClock(100);
+
+    expect(getPlayheads()).toHaveLength(2);
+    expect(screen.queryByLabelText('Clear finished')).not.toBeOnTheScreen();
+  });
+
   test('brings up Clear finished, which removes it and keeps the loops', async () => {
     await renderMode('PLAY', scene);
     await runPlayback(400);

@@ -12,22 +12,32 @@ import { isFinishedOneShot, useTransportStore } from '@/stores/transportStore';
 import { PlayheadFields } from './PlayheadFields';
 import { RateSection } from './RateSection';
 
+function useHasFinishedPlayhead(): boolean {
+  const finishedIds = useTransportStore((state) => state.finishedPlayheadIds);
+  return useSceneStore((state) =>
+    state.playheads.some((playhead) => isFinishedOneShot(playhead, finishedIds))
+  );
+}
+
 function PlayHeader(): ReactElement {
+  const isRunning = useTransportStore((state) => state.isRunning);
+  const canRestart = useHasFinishedPlayhead() && isRunning;
   const playheadCount = useSceneStore((state) => state.playheads.length);
   return (
     <PanelHeader
       title="Playheads"
-      hint="Tap the plane to place one. Hold to make it loop."
+      hint={
+        canRestart
+          ? 'Tap a grey one to replay it. Hold to add a loop.'
+          : 'Tap the plane to place one. Hold to make it loop.'
+      }
       trailing={`${playheadCount} / ${MAX_PLAYHEAD_COUNT}`}
     />
   );
 }
 
 function ClearFinishedSection(): ReactElement | null {
-  const finishedIds = useTransportStore((state) => state.finishedPlayheadIds);
-  const hasFinished = useSceneStore((state) =>
-    state.playheads.some((playhead) => isFinishedOneShot(playhead, finishedIds))
-  );
+  const hasFinished = useHasFinishedPlayhead();
   if (!hasFinished) return null;
   return (
     <Section isAtBottom>

@@ -23,7 +23,8 @@ export const beginPlayTouch: BeginTouch = (point, { engine, touchRadius }) => {
   addLongPress(longPress);
   return {
     onTap: () => {
-      const finishedId = pickFinishedPlayhead(point, touchRadius);
+      const finishedId =
+        pickFinishedPlayhead(point, touchRadius) ?? pickFinishedPlayhead(origin, touchRadius);
       if (finishedId) engine.scheduler.restartPlayhead(finishedId);
       else if (addPlayhead(origin, { looping: false })) playPlacementHaptic();
     },
