@@ -1,14 +1,23 @@
 import { create } from 'zustand';
 
+import type { Trigger } from '@/core/geometry/trigger';
+
 import { setSelectedId, useEditorStore } from './editorStore';
 import { applySceneChanges, getScene, type SceneChanges, useSceneStore } from './sceneStore';
 
 const MAX_UNDO_STEP_COUNT = 100;
 
-/** A step holds only the parts of the scene that its edit replaced; the newest step is last. */
+interface HistoryStep {
+  /** Only the parts of the scene that the edit replaced. */
+  readonly changes: SceneChanges;
+  /** The triggers as the edit left them. */
+  readonly editedTriggers: readonly Trigger[];
+}
+
+/** The newest step is last. */
 interface HistoryState {
-  readonly undoSteps: readonly SceneChanges[];
-  readonly redoSteps: readonly SceneChanges[];
+  readonly undoSteps: readonly HistoryStep[];
+  readonly redoSteps: readonly HistoryStep[];
 }
 
 export interface EditOptions {
@@ -18,17 +27,35 @@ export interface EditOptions {
 
 export const useHistoryStore = create<HistoryState>(() => ({ undoSteps: [], redoSteps: [] }));
 
-/** Applies `changes` and returns the changes that revert them. */
-function applyReversibleChanges(changes: SceneChanges): SceneChanges {
+/** Applies `changes` and returns the step that reverts them. */
+function applyReversibleChanges(changes: SceneChanges): HistoryStep {
   const { geometry, pitch } = getScene();
   applySceneChanges(changes);
   clearStaleSelection();
   return {
-    ...(changes.triggers && { triggers: geometry.triggers }),
-    ...(changes.playheads && { playheads: geometry.playheads }),
-    ...(changes.layers && { layers: geometry.layers }),
-    ...(changes.pitch && { pitch }),
+    changes: {
+      ...(changes.triggers && { triggers: geometry.triggers }),
+      ...(changes.playheads && { playheads: geometry.playheads }),
+      ...(changes.layers && { layers: geometry.layers }),
+      ...(changes.pitch && { pitch }),
+    },
+    editedTriggers: useSceneStore.getState().triggers,
   };
+}
+
+/** Applies `step`, but keeps each `muted` that Flip has changed since. Returns the inverse step. */
+function applyStep({ changes, editedTriggers }: HistoryStep): HistoryStep {
+  const flippedMutes = new Map(
+    useSceneStore
+      .getState()
+      .triggers.filter(({ muted }, index) => muted !== editedTriggers[index].muted)
+      .map(({ id, muted }) => [id, muted])
+  );
+  const triggers = changes.triggers?.map((trigger) => ({
+    ...trigger,
+    muted: flippedMutes.get(trigger.id) ?? trigger.muted,
+  }));
+  return applyReversibleChanges({ ...changes, ...(triggers && { triggers }) });
 }
 
 function clearStaleSelection(): void {
@@ -41,7 +68,8 @@ function clearStaleSelection(): void {
 export function commitEdit(changes: SceneChanges, { isContinuation }: EditOptions = {}): void {
   const undoSteps = [...useHistoryStore.getState().undoSteps];
   const joinedStep = isContinuation ? undoSteps.pop() : undefined;
-  undoSteps.push({ ...applyReversibleChanges(changes), ...joinedStep });
+  const step = applyReversibleChanges(changes);
+  undoSteps.push({ ...step, changes: { ...step.changes, ...joinedStep?.changes } });
   useHistoryStore.setState({ undoSteps: undoSteps.slice(-MAX_UNDO_STEP_COUNT), redoSteps: [] });
 }
 
@@ -51,7 +79,7 @@ export function undoEdit(): void {
   if (!step) return;
   useHistoryStore.setState({
     undoSteps: undoSteps.slice(0, -1),
-    redoSteps: [...redoSteps, applyReversibleChanges(step)],
+    redoSteps: [...redoSteps, applyStep(step)],
   });
 }
 
@@ -60,7 +88,7 @@ export function redoEdit(): void {
   const step = redoSteps.at(-1);
   if (!step) return;
   useHistoryStore.setState({
-    undoSteps: [...undoSteps, applyReversibleChanges(step)],
+    undoSteps: [...undoSteps, applyStep(step)],
     redoSteps: redoSteps.slice(0, -1),
   });
 }

@@ -5,7 +5,7 @@ import { setRoot } from '../edits/pitchEdits';
 import { moveTrigger } from '../edits/triggerEdits';
 import { commitEdit, redoEdit, undoEdit, useHistoryStore } from '../historyStore';
 import { setLayerAngle, setLayerSpeed } from '../layerStore';
-import { applySceneChanges, getScene } from '../sceneStore';
+import { applySceneChanges, flipTriggerMutes, getScene } from '../sceneStore';
 import { removeDragPoint, setDragPoint } from '../touchStore';
 
 const getRoot = () => getScene().pitch.root;
@@ -84,4 +84,12 @@ test('undoing another edit keeps the selection', () => {
   setRoot(62);
   undoEdit();
   expect(useEditorStore.getState().selectedId).toBe('selected');
+});
+
+test('undoing a move keeps a mute that Flip has set since', () => {
+  applySceneChanges({ triggers: [createTrigger({ id: 'flipped', x: 0.25 })] });
+  moveTrigger('flipped', { x: 0.75, y: 0.5 }, { A: 0, B: 0 });
+  flipTriggerMutes(new Set(['flipped']));
+  undoEdit();
+  expect(getScene().geometry.triggers).toMatchObject([{ x: 0.25, muted: true }]);
 });
