@@ -94,3 +94,12 @@ test('two fingers place two triggers', async ({ app }) => {
   await app.endDrag();
   await expect(app.getTimeplane()).toHaveAccessibleName('Timeplane, 2 triggers, 0 playheads');
 });
+
+test('a trigger on the edge takes a tap on its outer half', async ({ app, page }) => {
+  const geometry = { triggers: [createTrigger({ x: 1 })], playheads: [], layers: createLayers({}) };
+  await app.launch({ rows: createStoredRows({ scene: { geometry } }) });
+  await app.press('MUTE');
+  await page.getByText('0 muted').waitFor();
+  await app.tapPlane(1.01, 0.5);
+  await expect(page.getByText('1 muted')).toBeVisible();
+});

@@ -4,6 +4,7 @@ import { State } from 'react-native-gesture-handler';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { DIAL_SIZE } from '@/components/Spin/DialFace';
+import { TOUCH_MARGIN } from '@/components/Timeplane/planeMetrics';
 import { computeScreenLayout } from '@/theme/screenLayout';
 
 import { advanceClock, runAction } from './fakeTime';
@@ -31,7 +32,11 @@ export async function touchPlane(x, y) {
   const id = nextPointerId++;
   let point = { x, y };
   function emitTouch(type) {
-    const touch = { id, x: point.x * getPlaneSize(), y: point.y * getPlaneSize() };
+    const touch = {
+      id,
+      x: TOUCH_MARGIN + point.x * getPlaneSize(),
+      y: TOUCH_MARGIN + point.y * getPlaneSize(),
+    };
     const event = { eventType: TOUCH_EVENT_TYPES[type], changedTouches: [touch] };
     return emitGestureEvent('timeplane', event);
   }

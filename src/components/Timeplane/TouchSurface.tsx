@@ -1,6 +1,11 @@
 import { type ReactElement, useEffect, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector, type PanGesture } from 'react-native-gesture-handler';
+import {
+  Gesture,
+  GestureDetector,
+  type GestureTouchEvent,
+  type PanGesture,
+} from 'react-native-gesture-handler';
 
 import { formatCount } from '@/components/common/formatting';
 import { useScreenLayout } from '@/hooks/useScreenLayout';
@@ -8,11 +13,16 @@ import { useServices } from '@/hooks/useServices';
 import { useSceneStore } from '@/stores/sceneStore';
 import { sizes } from '@/theme/tokens';
 
+import { TOUCH_MARGIN } from './planeMetrics';
 import type { BeginTouch } from './touch/touchHandlers';
-import { TouchTracker } from './touch/TouchTracker';
+import { type Pointer, TouchTracker } from './touch/TouchTracker';
 
 interface TouchSurfaceProps {
   beginTouch: BeginTouch;
+}
+
+function listPointers({ changedTouches }: GestureTouchEvent): Pointer[] {
+  return changedTouches.map(({ id, x, y }) => ({ id, x: x - TOUCH_MARGIN, y: y - TOUCH_MARGIN }));
 }
 
 /** The pan gesture only delivers the raw touches, which every mode turns into store edits. */
@@ -20,13 +30,9 @@ function createGesture(tracker: TouchTracker): PanGesture {
   return Gesture.Pan()
     .withTestId('timeplane')
     .runOnJS(true)
-    .onTouchesDown(({ changedTouches }) =>
-      changedTouches.forEach((touch) => tracker.handleDown(touch))
-    )
-    .onTouchesMove(({ changedTouches }) =>
-      changedTouches.forEach((touch) => tracker.handleMove(touch))
-    )
-    .onTouchesUp(({ changedTouches }) => changedTouches.forEach((touch) => tracker.handleUp(touch)))
+    .onTouchesDown((event) => listPointers(event).forEach((pointer) => tracker.handleDown(pointer)))
+    .onTouchesMove((event) => listPointers(event).forEach((pointer) => tracker.handleMove(pointer)))
+    .onTouchesUp((event) => listPointers(event).forEach((pointer) => tracker.handleUp(pointer)))
     .onTouchesCancelled(() => tracker.endAllTouches());
 }
 
@@ -46,12 +52,14 @@ export function TouchSurface({ beginTouch }: TouchSurfaceProps): ReactElement {
   const contents = `${formatCount(triggerCount, 'trigger')}, ${formatCount(playheadCount, 'playhead')}`;
   return (
     <GestureDetector gesture={gesture}>
-      <View
-        accessible
-        role="img"
-        aria-label={`Timeplane, ${contents}`}
-        style={StyleSheet.absoluteFill}
-      />
+      <View collapsable={false} style={styles.touchArea}>
+        <View accessible role="img" aria-label={`Timeplane, ${contents}`} style={styles.plane} />
+      </View>
     </GestureDetector>
   );
 }
+
+const styles = StyleSheet.create({
+  touchArea: { ...StyleSheet.absoluteFill, margin: -TOUCH_MARGIN, padding: TOUCH_MARGIN },
+  plane: { flex: 1 },
+});

@@ -6,6 +6,8 @@ export const TICK_RING_RADIUS = 0.47;
 
 /** In points. */
 export const TRIGGER_RADII = { regular: 13, compact: 9.5, miniature: 6 } as const;
+/** The plane takes touches this far outside its edge, where half of an edge object is drawn. */
+export const TOUCH_MARGIN = 10;
 export const HANDLE_RADIUS = 15;
 const HANDLE_MARGIN = 2;
 

@@ -10,7 +10,7 @@ const DRAG_THRESHOLD_PT = 8;
 const CANCEL_THRESHOLD_PT = 20;
 
 /** A finger on the timeplane, in points from its top left corner. */
-interface Pointer extends Point {
+export interface Pointer extends Point {
   readonly id: number;
 }
 
