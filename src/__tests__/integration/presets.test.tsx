@@ -1,4 +1,4 @@
-import { screen, within } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { pressControl, pressControls, savePreset } from '../support/controls';
 import { advanceClock, advanceToNextToast } from '../support/fakeTime';
@@ -37,6 +37,16 @@ describe('WRITE', () => {
     await pressControls('WRITE', VERSE_SLOT);
 
     expect(screen.getByText('This replaces “Verse”.')).toBeOnTheScreen();
+  });
+
+  test('typing at the start of a full name keeps its end', async () => {
+    await renderApp();
+    await pressControls('WRITE', 'Slot 1, empty');
+
+    fireEvent.changeText(screen.getByLabelText('Preset name'), 'abcdefghijklmnopqrstuvwx');
+    fireEvent.changeText(screen.getByLabelText('Preset name'), '1abcdefghijklmnopqrstuvwx');
+
+    expect(screen.getByLabelText('Preset name')).toHaveDisplayValue('abcdefghijklmnopqrstuvwx');
   });
 
   describe('when the write fails', () => {

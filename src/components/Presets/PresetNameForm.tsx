@@ -37,13 +37,24 @@ export function PresetNameForm({ slotIndex, slot, onDismiss }: SlotDialogProps):
   const [name, setName] = useState(slot.status === 'saved' ? slot.preset.name : '');
   const [status, setStatus] = useState<'editing' | 'saving' | 'failed'>('editing');
 
+  /** A keystroke inside a full name is ignored, because truncating would delete the name's end. */
+  function handleNameChange(text: string): void {
+    const isFull = countCharacters(name) === MAX_PRESET_NAME_LENGTH;
+    if (isFull && countCharacters(text) === MAX_PRESET_NAME_LENGTH + 1) return;
+    setName(truncatePresetName(text.trimStart()));
+  }
+
   async function savePreset(): Promise<void> {
     setStatus('saving');
     if (!(await storage.writePreset(slotIndex, name))) {
       setStatus('failed');
       return;
     }
-    postNotice({ kind: 'success', title: `“${normalizePresetName(name, slotIndex)}” saved` });
+    postNotice({
+      kind: 'success',
+      topic: 'preset',
+      title: `“${normalizePresetName(name, slotIndex)}” saved`,
+    });
     onDismiss();
   }
 
@@ -77,7 +88,7 @@ export function PresetNameForm({ slotIndex, slot, onDismiss }: SlotDialogProps):
             />
           }
           style={[styles.input, isShort && styles.inputInRow]}
-          onChangeText={(text) => setName(truncatePresetName(text.trimStart()))}
+          onChangeText={handleNameChange}
           onSubmitEditing={() => void savePreset()}
         />
         <View style={isShort && styles.buttonsInRow}>
