@@ -16,11 +16,11 @@ interface PlayheadInspectorProps {
   playhead: Playhead;
 }
 
-function describeCycle({ reachOpts, dividerOpts }: Playhead, rate: number): string {
+function describeTravelTime({ reachOpts, dividerOpts }: Playhead, rate: number): string {
   const maxReach = Math.max(...reachOpts) * PLANE_DIAGONAL;
   const duration = formatBeats(computeTravelBeats(maxReach, rate, Math.max(...dividerOpts)));
   const isRandom = reachOpts.length > 1 || dividerOpts.length > 1;
-  return `${isRandom ? 'Up to ' : ''}${duration} a cycle`;
+  return `${isRandom ? 'Up to ' : ''}${duration} to full reach`;
 }
 
 export function PlayheadInspector({ playhead }: PlayheadInspectorProps): ReactElement {
@@ -30,7 +30,7 @@ export function PlayheadInspector({ playhead }: PlayheadInspectorProps): ReactEl
     <>
       <InspectorHeader
         title="Playhead"
-        hint={describeCycle(playhead, rate)}
+        hint={describeTravelTime(playhead, rate)}
         onDelete={() => deletePlayhead(id)}
       />
       <ToggleSection
