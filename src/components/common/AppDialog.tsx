@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useDeferredValue } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 
@@ -57,10 +57,28 @@ export function DialogHeader({ title, detail, isError, image }: DialogHeaderProp
   );
 }
 
+/** Renders in the background, so that React can yield to the scheduler's timer. */
+function DialogCard({ children }: Pick<AppDialogProps, 'children'>): ReactElement | null {
+  const { padding, gap } = useDialogMetrics();
+  const isReady = useDeferredValue(true, false);
+  if (!isReady) return null;
+  return (
+    <FadeInView role="dialog" style={[surfaces.card, styles.dialog]}>
+      <ScrollView
+        bounces={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ gap, padding }}
+      >
+        {children}
+      </ScrollView>
+    </FadeInView>
+  );
+}
+
 /** Shown while mounted. Android's back button calls `onDismiss`. */
 export function AppDialog({ hasTextField, onDismiss, children }: AppDialogProps): ReactElement {
   const { isShort } = useScreenLayout();
-  const { maxWidth, padding, gap } = useDialogMetrics();
+  const { maxWidth } = useDialogMetrics();
   // On iOS, Paper applies `width` and `maxWidth` to different views, so only `width` is given.
   const width = Math.min(maxWidth, useWindowDimensions().width - 2 * space.sm);
   return (
@@ -74,15 +92,7 @@ export function AppDialog({ hasTextField, onDismiss, children }: AppDialogProps)
         contentContainerStyle={[styles.container, { width }]}
         onDismiss={onDismiss}
       >
-        <FadeInView role="dialog" style={[surfaces.card, styles.dialog]}>
-          <ScrollView
-            bounces={false}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={{ gap, padding }}
-          >
-            {children}
-          </ScrollView>
-        </FadeInView>
+        <DialogCard>{children}</DialogCard>
       </Modal>
       <DoubleTapGuard />
     </Portal>
