@@ -9,7 +9,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useAppStateHandler } from '@/hooks/useAppStateHandler';
 import { useBackButton } from '@/hooks/useBackButton';
 import { useKeepAwakeWhileRunning } from '@/hooks/useKeepAwakeWhileRunning';
-import { PlaybackAnimationContext, useTimelineMirror } from '@/hooks/usePlaybackAnimation';
+import { PlaybackAnimationContext, useUiThreadMirror } from '@/hooks/usePlaybackAnimation';
 import { ScreenLayoutContext, useWindowLayout } from '@/hooks/useScreenLayout';
 import { ServicesContext, useServices } from '@/hooks/useServices';
 import { useStartup } from '@/hooks/useStartup';
@@ -29,7 +29,7 @@ interface AppProps {
 function LoadedApp(): ReactElement {
   const { engine, storage } = useServices();
   const layout = useWindowLayout();
-  const animation = useTimelineMirror(engine);
+  const animation = useUiThreadMirror(engine);
   useAppStateHandler();
   useBackButton();
   useKeepAwakeWhileRunning();

@@ -4,11 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useDerivedValue, useReducedMotion } from 'react-native-reanimated';
 
 import { usePlaybackAnimation } from '@/hooks/usePlaybackAnimation';
-import { useStoreSharedValue } from '@/hooks/useStoreSharedValue';
 import { getDisplayedAnglesDeg } from '@/playback/keyframes';
-import { useEditorStore } from '@/stores/editorStore';
-import { useSceneStore } from '@/stores/sceneStore';
-import { useTouchStore } from '@/stores/touchStore';
 import { fontAssets } from '@/theme/fontAssets';
 import { fontFamilies, textStyles } from '@/theme/tokens';
 
@@ -33,12 +29,8 @@ export const TimeplaneCanvas = memo(function TimeplaneCanvas({
   isVisible,
   hasHandles = false,
 }: TimeplaneCanvasProps): ReactElement {
-  const { timeMs, tracks, flashes } = usePlaybackAnimation();
-  const triggers = useStoreSharedValue(useSceneStore, 'triggers');
-  const playheads = useStoreSharedValue(useSceneStore, 'playheads');
-  const dragPoints = useStoreSharedValue(useTouchStore, 'dragPoints');
-  const longPresses = useStoreSharedValue(useTouchStore, 'longPresses');
-  const selectedId = useStoreSharedValue(useEditorStore, 'selectedId');
+  const { timeMs, tracks, flashes, triggers, playheads, dragPoints, longPresses, selectedId } =
+    usePlaybackAnimation();
   const isMotionReduced = useReducedMotion();
 
   const fontAsset = variant === 'miniature' ? null : fontAssets[fontFamilies.bold];
