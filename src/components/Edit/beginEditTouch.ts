@@ -1,5 +1,10 @@
 import type { BeginTouch } from '@/components/Timeplane/touch/touchHandlers';
-import { listTriggerTargets, pickNextSelection, pickTargets } from '@/core/geometry/picking';
+import {
+  listTriggerTargets,
+  pickNearestTarget,
+  pickNextSelection,
+  pickTargets,
+} from '@/core/geometry/picking';
 import type { Point } from '@/core/geometry/plane';
 import { setSelectedId, useEditorStore } from '@/stores/editorStore';
 import { updatePlayhead } from '@/stores/edits/playheadEdits';
@@ -19,7 +24,7 @@ export const beginEditTouch: BeginTouch = (point, { engine, touchRadius }) => {
   // The selected object has priority, so that it can be pulled out from under another.
   const draggedId =
     pickTargets(targets, point, overlapRadius).find((id) => id === selectedId) ??
-    pickTargets(targets, point, touchRadius).at(0);
+    pickNearestTarget(targets, point, touchRadius)?.id;
   if (draggedId === undefined) return { onTap: () => setSelectedId(null) };
 
   let dropPoint: Point | undefined;

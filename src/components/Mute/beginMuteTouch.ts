@@ -1,5 +1,5 @@
 import type { BeginTouch } from '@/components/Timeplane/touch/touchHandlers';
-import { listTriggerTargets, pickTargets } from '@/core/geometry/picking';
+import { listTriggerTargets, pickNearestTarget, pickTargets } from '@/core/geometry/picking';
 import { toggleMutes } from '@/stores/edits/triggerEdits';
 import { useSceneStore } from '@/stores/sceneStore';
 
@@ -9,8 +9,7 @@ const STACK_FRACTION = 0.2;
 export const beginMuteTouch: BeginTouch = (point, { engine, touchRadius }) => {
   const { triggers } = useSceneStore.getState();
   const targets = listTriggerTargets(triggers, engine.timeline.getAnglesDeg());
-  const pickedId = pickTargets(targets, point, touchRadius).at(0);
-  const picked = targets.find(({ id }) => id === pickedId);
+  const picked = pickNearestTarget(targets, point, touchRadius);
   if (!picked) return {};
   const stackedIds = pickTargets(targets, picked, touchRadius * STACK_FRACTION);
   return { onTap: () => toggleMutes(({ id }) => stackedIds.includes(id)) };

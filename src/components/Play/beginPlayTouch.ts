@@ -1,6 +1,6 @@
 import { getPlacementPoint, playPlacementHaptic } from '@/components/Timeplane/touch/placement';
 import type { BeginTouch } from '@/components/Timeplane/touch/touchHandlers';
-import { pickTargets } from '@/core/geometry/picking';
+import { pickNearestTarget } from '@/core/geometry/picking';
 import type { Point } from '@/core/geometry/plane';
 import { addPlayhead } from '@/stores/edits/playheadEdits';
 import { useSceneStore } from '@/stores/sceneStore';
@@ -14,7 +14,7 @@ function pickFinishedPlayhead(point: Point, touchRadius: number): string | undef
   const finishedPlayheads = playheads.filter((playhead) =>
     isFinishedOneShot(playhead, finishedPlayheadIds)
   );
-  return pickTargets(finishedPlayheads, point, touchRadius).at(0);
+  return pickNearestTarget(finishedPlayheads, point, touchRadius)?.id;
 }
 
 export const beginPlayTouch: BeginTouch = (point, { engine, touchRadius }) => {

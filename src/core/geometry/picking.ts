@@ -34,6 +34,16 @@ export function pickTargets<Id extends string>(
     .map(({ id }) => id);
 }
 
+/** Returns the target that `pickTargets` ranks first, if any. */
+export function pickNearestTarget<Id extends string>(
+  targets: readonly TouchTarget<Id>[],
+  point: Point,
+  radius: number
+): TouchTarget<Id> | undefined {
+  const [nearestId] = pickTargets(targets, point, radius);
+  return targets.find(({ id }) => id === nearestId);
+}
+
 /**
  * Returns the id that a tap at `point` selects: the nearest target within `touchRadius`. If the
  * current selection is one of the targets within `overlapRadius` of that one, returns the next of
@@ -45,8 +55,7 @@ export function pickNextSelection(
   selectedId: string | null,
   { touchRadius, overlapRadius }: { touchRadius: number; overlapRadius: number }
 ): string | null {
-  const [nearestId] = pickTargets(targets, point, touchRadius);
-  const nearest = targets.find((target) => target.id === nearestId);
+  const nearest = pickNearestTarget(targets, point, touchRadius);
   if (!nearest) return null;
 
   const overlapping = targets.filter((target) => computeDistance(target, nearest) <= overlapRadius);
