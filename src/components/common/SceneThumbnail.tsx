@@ -2,8 +2,9 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Path, Svg } from 'react-native-svg';
 
-import { getLayer } from '@/core/geometry/layer';
-import { clampToPlane, type Point, rotatePoint } from '@/core/geometry/plane';
+import { getLayer, mapLayers } from '@/core/geometry/layer';
+import { listTriggerTargets } from '@/core/geometry/picking';
+import type { Point } from '@/core/geometry/plane';
 import { clampToRange } from '@/core/math';
 import type { Geometry } from '@/core/scene';
 import { getTriggerColor } from '@/theme/colors';
@@ -32,9 +33,9 @@ function formatMoveCommand({ x, y }: Point): string {
 /** One path per color keeps 16 thumbnails of 256 triggers cheap to mount. */
 function createPathsByColor({ triggers, layers }: Geometry): Map<string, string> {
   const paths = new Map<string, string>();
-  for (const trigger of triggers) {
-    const point = clampToPlane(rotatePoint(trigger, getLayer(layers, trigger.layer).angleDeg));
-    const color = getTriggerColor(trigger);
+  const anglesDeg = mapLayers((layer) => getLayer(layers, layer).angleDeg);
+  for (const [triggerIndex, point] of listTriggerTargets(triggers, anglesDeg).entries()) {
+    const color = getTriggerColor(triggers[triggerIndex]);
     paths.set(color, `${paths.get(color) ?? ''}${formatMoveCommand(point)}${DOT_PATH}`);
   }
   return paths;
