@@ -38,6 +38,7 @@ export function setLayerSpeed(layer: LayerId, speedDegPerSec: number): void {
 }
 
 export function setLayerDragged(layer: LayerId, isDragged: boolean): void {
+  if (useLayerStore.getState().isDragged[layer] === isDragged) return;
   useLayerStore.setState((state) => ({ isDragged: { ...state.isDragged, [layer]: isDragged } }));
 }
 
